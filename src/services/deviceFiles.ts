@@ -1,0 +1,55 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import type { View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+
+import type { PickedFile, SharedFile, SharedFileType } from './services';
+
+const SHARE_OPTIONS: Record<SharedFileType, { mimeType: string; UTI: string }> = {
+    png: { mimeType: 'image/png', UTI: 'public.png' },
+    pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+    zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
+};
+
+const A4_SIZE_POINTS = { width: 595, height: 842 };
+/** iOS only. Android takes its margins from the @page rule of the HTML. */
+const PAGE_MARGINS_POINTS = { top: 36, right: 36, bottom: 36, left: 36 };
+
+export async function shareFile({ baseName, type, content }: SharedFile): Promise<void> {
+    // The receiving app may read the file after the sheet closes, so each share removes the previous file instead of its own.
+    const directory = new Directory(Paths.cache, 'shared');
+    if (directory.exists) {
+        directory.delete();
+    }
+    directory.create();
+    const file = new File(directory, `${baseName}.${type}`);
+    if (content instanceof Uint8Array) {
+        file.write(content);
+    } else {
+        await new File(content.uri).move(file);
+    }
+    await shareAsync(file.uri, SHARE_OPTIONS[type]);
+}
+
+export async function pickFile(): Promise<PickedFile | null> {
+    // File providers report different MIME types for a zip, so no type is filtered out.
+    const result = await getDocumentAsync({ type: '*/*' });
+    if (result.canceled) {
+        return null;
+    }
+    const file = new File(result.assets[0].uri);
+    return { sizeBytes: file.size, readBytes: () => file.bytes() };
+}
+
+export async function printPdf(html: string): Promise<string> {
+    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS, margins: PAGE_MARGINS_POINTS });
+    return uri;
+}
+
+export async function captureView(view: View): Promise<string> {
+    const location = await captureRef(view, { format: 'png', result: 'tmpfile' });
+    // iOS returns a path and Android a URI.
+    return location.startsWith('/') ? `file://${location}` : location;
+}
