@@ -1,0 +1,44 @@
+import { router, Stack } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+
+import { useClockTicker } from '@/hooks/useClockTicker';
+import { useOverlays } from '@/hooks/useOverlays';
+import { useSaveRetry } from '@/hooks/useSaveRetry';
+import { useAppSelector } from '@/hooks/useStore';
+import { routes } from '@/navigation/routes';
+import { selectInterruption } from '@/state/clock/clockSlice';
+import { selectIsSaved } from '@/state/storage/storageSlice';
+import { useAppTheme } from '@/styles/theme';
+
+function useSaveFailureSnackbar(): void {
+    const isSaved = useAppSelector(selectIsSaved);
+    const { hideSnackbar } = useOverlays();
+    const { showSaveFailure } = useSaveRetry();
+    useEffect(() => {
+        if (isSaved) {
+            return undefined;
+        }
+        showSaveFailure();
+        return hideSnackbar;
+    }, [hideSnackbar, isSaved, showSaveFailure]);
+}
+
+/** Opens the match whose clock was running when the app was killed. */
+function useInterruptedMatchRedirect(): void {
+    const matchId = useAppSelector((state) => selectInterruption(state)?.matchId);
+    useEffect(() => {
+        if (matchId) {
+            router.navigate(routes.live(matchId));
+        }
+    }, [matchId]);
+}
+
+export function RootNavigator(): ReactElement {
+    const { colors } = useAppTheme();
+    useClockTicker();
+    useSaveFailureSnackbar();
+    useInterruptedMatchRedirect();
+    return (
+        <Stack screenOptions={{ headerShown: false, freezeOnBlur: true, contentStyle: { backgroundColor: colors.background } }} />
+    );
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { getActionAppearance } from '@/styles/actionAppearance';
+import { useAppTheme } from '@/styles/theme';
+
+import { Icon } from './Icon';
+
+export function ActionIcon({ actionTypeId, size }: { actionTypeId: string; size?: number }): ReactElement {
+    const { dark: isDark } = useAppTheme();
+    const { icon, fill, tint } = getActionAppearance(actionTypeId);
+    return <Icon name={icon} size={size} color={isDark ? tint : fill} />;
+}

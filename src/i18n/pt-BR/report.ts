@@ -1,0 +1,4 @@
+import type { report as source } from '../en';
+import type { Translation } from '../translation';
+
+export const report: Translation<typeof source> = {};

@@ -1,0 +1,4 @@
+import type { season as source } from '../en';
+import type { Translation } from '../translation';
+
+export const season: Translation<typeof source> = {};

@@ -1,0 +1,61 @@
+import type { common as source } from '../en';
+import type { TranslationOverlay } from '../translation';
+
+export const common: TranslationOverlay<typeof source> = {
+    save: 'Guardar',
+    delete: 'Eliminar',
+    loading: 'A carregar…',
+    discard: { message: 'O que preencheu aqui não foi guardado.' },
+    deleteMatch: {
+        label: 'Eliminar jogo',
+        title: 'Eliminar este jogo?',
+        message: 'O jogo contra {{opponent}} e todos os seus registos serão apagados para sempre.',
+    },
+    crash: { title: 'Algo correu mal', message: 'Não foi possível mostrar este ecrã. Tudo o que registou foi mantido.' },
+    storage: {
+        notSaved: 'Não guardado',
+        saveFailed: 'Não foi possível guardar. Liberte espaço e mantenha a aplicação aberta.',
+        unreadableMatch: 'Não foi possível abrir o jogo contra {{opponent}}',
+    },
+    modes: { team: 'Equipa' },
+    positions: { goalkeeper: 'Guarda-redes', pivot: 'Pivot' },
+    competitions: { friendly: 'Amigável', cup: 'Taça' },
+    statuses: { live: 'Em direto', paused: 'Em pausa', finished: 'Terminado' },
+    periods: {
+        ordinals: { first: '1.º', second: '2.º', third: '3.º', fourth: '4.º' },
+        firstHalf: '1.ª parte',
+        secondHalf: '2.ª parte',
+        wholeMatch: 'Jogo inteiro',
+        fullTime: 'Fim do jogo',
+    },
+    actionTypes: { goal: 'Golo', shot: 'Remate', goal_conceded: 'Golo sofrido' },
+    teamGoals: { single: 'Golo da equipa', team: 'Autogolo deles' },
+    outcomes: { goal: 'Golo', on_target: 'À baliza', off_target: 'Fora', blocked: 'Bloqueado' },
+    shots: {
+        goal: 'Golo',
+        on_target: 'Remate à baliza',
+        off_target: 'Remate para fora',
+        blocked: 'Remate bloqueado',
+        none: 'Remate',
+    },
+    attackTypes: { built_attack: 'Ataque organizado', counter_attack: 'Transição', power_play: 'GR avançado' },
+    metrics: {
+        goals: 'Golos',
+        goalInvolvement: 'Participação em golos',
+        shots: 'Remates',
+        shotsOnTarget: 'Remates à baliza',
+        shotAccuracy: 'Precisão de remate',
+        goalsConceded: 'Golos sofridos',
+        plusMinus: 'Saldo de golos',
+        minutes: 'Minutos em campo',
+    },
+    shortMetrics: { goals: 'Golos', shots: 'Remates', shotsOnTarget: 'À baliza' },
+    counts: {
+        goals_one: '{{count}} golo',
+        goals_other: '{{count}} golos',
+        shots_one: '{{count}} remate',
+        shots_other: '{{count}} remates',
+        matches_one: '{{count}} jogo',
+        matches_other: '{{count}} jogos',
+    },
+};

@@ -1,0 +1,4 @@
+import type { live as source } from '../en';
+import type { TranslationOverlay } from '../translation';
+
+export const live: TranslationOverlay<typeof source> = {};

@@ -1,0 +1,4 @@
+import type { share as source } from '../en';
+import type { TranslationOverlay } from '../translation';
+
+export const share: TranslationOverlay<typeof source> = {};

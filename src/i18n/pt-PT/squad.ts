@@ -1,0 +1,70 @@
+import type { squad as source } from '../en';
+import type { TranslationOverlay } from '../translation';
+
+export const squad: TranslationOverlay<typeof source> = {
+    tabs: { matches: 'Jogos', season: 'Época' },
+    deleteTitle: 'Eliminar {{name}}?',
+    home: {
+        settings: 'Definições',
+        squads: 'Equipas e atletas',
+        emptyTitle: 'Adicione a sua equipa ou atleta',
+        emptyMessage: 'Registe o jogo em direto e veja o contributo de cada um. Tudo fica neste telemóvel.',
+        restoreBackup: 'Restaurar uma cópia de segurança',
+        lastMatch: 'Último jogo {{date}}',
+        unreadableUnnamedSquad: 'Não foi possível abrir uma equipa',
+        unreadableSettings: 'Não foi possível abrir as definições',
+    },
+    squadForm: {
+        newTitles: { team: 'Nova equipa' },
+        editTitles: { team: 'Editar equipa' },
+        names: { team: 'Nome da equipa' },
+        mode: 'Quem acompanha?',
+        modeLocks: { hasMatches: 'Não muda depois do primeiro jogo.' },
+        ageGroup: 'Escalão',
+        format: 'Formato do jogo',
+        formatHint: 'Os jogos já iniciados mantêm o formato.',
+        deleteMessage: 'Todos os jogadores, jogos, épocas e objetivos também serão apagados. Não é possível anular.',
+    },
+    playerForm: { number: 'Número da camisola', note: 'Nota', addAnother: 'Guardar e adicionar outro' },
+    roster: {
+        emptyTitle: 'Ainda sem jogadores',
+        emptyMessage: 'Adicione pelo menos cinco jogadores, com os números das camisolas, para começar um jogo.',
+        checkingHistory: 'A verificar o histórico…',
+        cannotDelete: 'Não é possível eliminar {{name}}',
+        archiveInstead: 'Arquivar mantém o histórico e tira o jogador das próximas convocatórias.',
+        refusals: {
+            unreadableMatch: 'Não foi possível abrir um jogo em que {{name}} pode ter jogado.',
+            matchInProgress: '{{name}} está num jogo por terminar. Termine-o primeiro.',
+        },
+        changes: {
+            added: '{{name}} entrou no plantel',
+            restored: '{{name}} voltou ao plantel',
+            deleted: '{{name}} saiu do plantel',
+        },
+    },
+    matches: {
+        emptyTitle: 'Ainda sem jogos',
+        emptyMessage: 'Toque em Novo jogo no pavilhão, ou prepare-o agora e guarde-o como rascunho.',
+        emptyPastMessage: 'Os novos jogos vão para a época atual. Ao editar um jogo, pode movê-lo para aqui.',
+        open: 'Por jogar ou terminar',
+        draftStep: 'Toque para começar',
+        editOrMove: 'Editar ou mudar de época',
+    },
+    matchForm: {
+        newTitle: 'Novo jogo',
+        draftTitle: 'Rascunho do jogo',
+        editTitle: 'Editar jogo',
+        saveDraft: 'Guardar rascunho',
+        start: 'Começar',
+    },
+    lineup: {
+        title: 'Cinco inicial',
+        hint: 'Toque nos jogadores da lista para escolher os titulares. Toque num titular no campo para o pôr na baliza.',
+        useLast: 'Usar o último cinco inicial',
+        inGoal: '{{name}} na baliza',
+        full: 'Já há cinco titulares. Toque num deles para abrir uma vaga.',
+        problems: { goalkeeper: 'Escolha um guarda-redes' },
+        athleteStarts: 'Começa em campo',
+        athleteHint: 'Durante o jogo, o botão Em campo conta os minutos jogados.',
+    },
+};
