@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, type ReactNode } from 'react';
 
 import { useRequiredContext } from './useRequiredContext';
 
@@ -15,6 +15,8 @@ export interface SnackbarRequest {
 export interface DialogRequest {
     title: string;
     message: string;
+    /** Shown between message and the actions. */
+    details?: ReactNode;
     confirmAction: OverlayAction;
     /** A second way to proceed, between the main one and Cancel. */
     alternativeAction?: OverlayAction;
