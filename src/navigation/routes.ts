@@ -18,6 +18,10 @@ export const routes = {
     restorePlayer: (squadId: string, playerId: string): string => `/squad/${squadId}/player/${playerId}/restore`,
     newImprovementGoal: (squadId: string, defaults: { playerId?: string; metric?: string } = {}): string =>
         `/squad/${squadId}/goal/new?${new URLSearchParams(defaults)}`,
+    editImprovementGoal: (squadId: string, goalId: string): string => `/squad/${squadId}/goal/${goalId}`,
+    newSeason: (squadId: string): string => `/squad/${squadId}/season/new`,
+    editSeason: (squadId: string, seasonId: string): string => `/squad/${squadId}/season/${seasonId}`,
+    comparison: (squadId: string, playerId: string | null): string => `/squad/${squadId}/compare?playerId=${playerId ?? ''}`,
     newMatch: (squadId: string): string => `/squad/${squadId}/match/new`,
     editMatch: (matchId: string): string => `/match/${matchId}/edit`,
     live: (matchId: string): string => `/match/${matchId}/live`,
