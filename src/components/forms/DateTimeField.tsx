@@ -6,13 +6,11 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import type { DateTimePickerProps } from '@/services/services';
-import { radius, spacing } from '@/styles/dimensions';
+import { spacing } from '@/styles/dimensions';
 import { useAppTheme } from '@/styles/theme';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
+import { PickerButton } from './PickerButton';
 
 const PARTS = [
     { mode: 'date', icon: 'calendar-blank-outline', pattern: 'full' },
@@ -26,7 +24,7 @@ export function DateTimeField<Input extends FieldValues, Output>({
     label,
 }: FieldProps<Input, Output, string>): ReactElement {
     const { t } = useTranslation();
-    const { colors, dark: isDark } = useAppTheme();
+    const { dark: isDark } = useAppTheme();
     const { formatDate, locale } = useFormatters();
     const { DateTimePicker } = useServices();
     const { value, onChange } = useController({ control, name }).field;
@@ -41,16 +39,14 @@ export function DateTimeField<Input extends FieldValues, Output>({
         <FieldFrame label={label}>
             <View style={styles.row}>
                 {PARTS.map(({ mode, icon, pattern }) => (
-                    <Touchable
+                    <PickerButton
                         key={mode}
-                        aria-label={`${t(`common.${mode}`)}: ${formatDate(value, pattern)}`}
-                        aria-expanded={mode === openMode}
-                        style={[styles.part, { borderColor: mode === openMode ? colors.primary : colors.inputOutline }]}
+                        label={t(`common.${mode}`)}
+                        value={formatDate(value, pattern)}
+                        icon={icon}
+                        isOpen={mode === openMode}
                         onPress={() => togglePicker(mode)}
-                    >
-                        <Icon name={icon} tone="muted" />
-                        <AppText>{formatDate(value, pattern)}</AppText>
-                    </Touchable>
+                    />
                 ))}
             </View>
             {openMode && (
@@ -70,14 +66,4 @@ export function DateTimeField<Input extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    part: {
-        flexGrow: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.sm,
-        minHeight: 48,
-        paddingHorizontal: spacing.md,
-        borderWidth: 1,
-        borderRadius: radius.control,
-    },
 });

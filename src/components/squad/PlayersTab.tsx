@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TEAM_SLOT_COUNT } from '@/domain/match/lineup';
-import { comparePlayers } from '@/domain/match/participants';
 import type { Player, SquadDocument } from '@/domain/schemas/squad';
-import { hasEnoughPlayers, listActivePlayers } from '@/domain/squad/roster';
+import { hasEnoughPlayers, listActivePlayers, listArchivedPlayers } from '@/domain/squad/roster';
 import { routes } from '@/navigation/routes';
 
 import { usePlayerCommands } from './usePlayerCommands';
@@ -21,7 +20,7 @@ export function PlayersTab({ squadDocument }: { squadDocument: SquadDocument }):
     const listCommands = usePlayerCommands(squadDocument);
     const { squad, players } = squadDocument;
     const activePlayers = listActivePlayers(players);
-    const archivedPlayers = players.filter((player) => player.archived).sort(comparePlayers);
+    const archivedPlayers = listArchivedPlayers(players);
 
     function renderPlayer(player: Player): ReactElement {
         const editItem: MenuItem = {

@@ -5,18 +5,17 @@ import { useTranslation } from 'react-i18next';
 
 import { getSquadFormInput, squadFormSchema, type SquadFormOutput } from '@/domain/forms/squadForms';
 import { LIMITS, type SquadMode, squadModeSchema } from '@/domain/schemas/fields';
-import type { Squad, SquadDocument } from '@/domain/schemas/squad';
+import type { SquadDocument } from '@/domain/schemas/squad';
 import { getModeLock, updateSquadDetails } from '@/domain/squad/roster';
 import { useGuardedForm } from '@/hooks/useGuardedForm';
-import { useOverlays } from '@/hooks/useOverlays';
 import { useAppDispatch } from '@/hooks/useStore';
 import { navigateBack, routes } from '@/navigation/routes';
 import { createSquad, deleteSquad, updateSquad } from '@/state/squads/squadThunks';
 
 import { PlayerFields } from './PlayerFields';
-import { AppButton } from '../common/AppButton';
 import { Card } from '../common/Card';
 import { ChoiceField } from '../forms/ChoiceField';
+import { DeleteButton } from '../forms/DeleteButton';
 import { FormScreen } from '../forms/FormScreen';
 import { StepperField } from '../forms/StepperField';
 import { TextField } from '../forms/TextField';
@@ -30,7 +29,6 @@ interface SquadFormScreenProps {
 export function SquadFormScreen({ initialMode, squadDocument }: SquadFormScreenProps): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
-    const { showDialog } = useOverlays();
     const { form, submitForm, completeForm } = useGuardedForm(squadFormSchema, getSquadFormInput(initialMode, squadDocument));
     const { control } = form;
     const mode = useWatch({ control, name: 'mode' });
@@ -48,17 +46,9 @@ export function SquadFormScreen({ initialMode, squadDocument }: SquadFormScreenP
         }
     }
 
-    function confirmDeletion({ id, name }: Squad): void {
-        function deleteAndGoHome(): void {
-            router.dismissTo(routes.home);
-            dispatch(deleteSquad(id));
-        }
-        showDialog({
-            title: t('squad.deleteTitle', { name }),
-            message: t('squad.squadForm.deleteMessage'),
-            confirmAction: { label: t('common.delete'), onPress: () => completeForm(deleteAndGoHome) },
-            isDestructive: true,
-        });
+    function deleteAndGoHome(squadId: string): void {
+        router.dismissTo(routes.home);
+        dispatch(deleteSquad(squadId));
     }
 
     return (
@@ -110,12 +100,11 @@ export function SquadFormScreen({ initialMode, squadDocument }: SquadFormScreenP
                 />
             </Card>
             {squadDocument && (
-                <AppButton
-                    variant="destructive"
-                    icon="trash-can-outline"
-                    label={t('common.delete')}
+                <DeleteButton
+                    title={t('squad.deleteTitle', { name: squadDocument.squad.name })}
+                    message={t('squad.squadForm.deleteMessage')}
                     testID="delete-squad"
-                    onPress={() => confirmDeletion(squadDocument.squad)}
+                    onConfirm={() => completeForm(() => deleteAndGoHome(squadDocument.squad.id))}
                 />
             )}
         </FormScreen>

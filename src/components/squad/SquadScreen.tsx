@@ -1,29 +1,27 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { SquadDocument } from '@/domain/schemas/squad';
-import { useAppSelector } from '@/hooks/useStore';
 import { useTabParam } from '@/hooks/useTabParam';
-import { joinDetails } from '@/i18n/formatters';
 import { routes, type SquadTab } from '@/navigation/routes';
-import { selectSelectedSeason } from '@/state/squads/squadSelectors';
-import { spacing } from '@/styles/dimensions';
 
+import { HeaderTitle } from './HeaderTitle';
 import { MatchesTab } from './MatchesTab';
 import { PlayersTab } from './PlayersTab';
-import { AppText } from '../common/AppText';
 import { HeaderTabs } from '../common/HeaderTabs';
 import { type FloatingAction, Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { SeasonPicker } from '../season/SeasonPicker';
+import { SeasonTab } from '../season/SeasonTab';
+import { useSelectedSeason } from '../season/useSelectedSeason';
 
-const TABS: SquadTab[] = ['players', 'matches'];
+const TABS: SquadTab[] = ['players', 'matches', 'season'];
 
 export function SquadScreen({ squadDocument }: { squadDocument: SquadDocument }): ReactElement {
     const { t } = useTranslation();
     const [tab, setTab] = useTabParam(TABS);
-    const season = useAppSelector((state) => selectSelectedSeason(state, squadDocument));
+    const [season] = useSelectedSeason(squadDocument);
     const { squad } = squadDocument;
     const matchFormat = `${squad.periodCount} × ${t('common.minutes', { value: squad.periodMinutes })}`;
 
@@ -63,28 +61,19 @@ export function SquadScreen({ squadDocument }: { squadDocument: SquadDocument })
                 />
             }
         >
-            <View style={styles.titleRow}>
-                <View style={styles.title}>
-                    <AppText variant="headline" tone="onHeader" role="heading" numberOfLines={2}>
-                        {squad.name}
-                    </AppText>
-                    <AppText variant="caption" tone="onHeaderMuted">
-                        {joinDetails([t(`common.modes.${squad.mode}`), squad.ageGroup, matchFormat])}
-                    </AppText>
-                </View>
-            </View>
+            <HeaderTitle
+                title={squad.name}
+                details={[t(`common.modes.${squad.mode}`), squad.ageGroup, matchFormat]}
+                trailing={<SeasonPicker squadDocument={squadDocument} />}
+            />
         </ScreenHeader>
     );
 
     return (
-        <Screen header={header} floatingAction={floatingActions[tab]} scrollKey={tab}>
+        <Screen header={header} floatingAction={floatingActions[tab]} scrollKey={`${tab}/${season.id}`}>
             {tab === 'players' && <PlayersTab squadDocument={squadDocument} />}
             {tab === 'matches' && <MatchesTab squadDocument={squadDocument} season={season} />}
+            {tab === 'season' && <SeasonTab squadDocument={squadDocument} />}
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    title: { flex: 1 },
-});

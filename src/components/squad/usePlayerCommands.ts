@@ -11,15 +11,20 @@ import { updateSquad } from '@/state/squads/squadThunks';
 
 import type { MenuItem } from '../common/MenuSheet';
 
+type RosterChange = 'archived' | 'restored' | 'deleted';
+
 /** Returns a function that lists Archive or Restore, and Delete, for a team's player. onRosterChange follows each change. */
-export function usePlayerCommands({ squad, players }: SquadDocument, onRosterChange?: () => void): (player: Player) => MenuItem[] {
+export function usePlayerCommands(
+    { squad, players }: SquadDocument,
+    onRosterChange?: (change: RosterChange) => void
+): (player: Player) => MenuItem[] {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const { showDialog, showSnackbar, hideSnackbar } = useOverlays();
 
-    function reportChange(change: 'archived' | 'restored' | 'deleted', { name }: Player): void {
+    function reportChange(change: RosterChange, { name }: Player): void {
         showSnackbar({ message: t(`squad.roster.changes.${change}`, { name }) });
-        onRosterChange?.();
+        onRosterChange?.(change);
     }
 
     function requestArchive(player: Player): void {

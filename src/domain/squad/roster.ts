@@ -10,6 +10,10 @@ export function listActivePlayers(players: readonly Player[]): Player[] {
     return players.filter((player) => !player.archived).sort(comparePlayers);
 }
 
+export function listArchivedPlayers(players: readonly Player[]): Player[] {
+    return players.filter((player) => player.archived).sort(comparePlayers);
+}
+
 /** Returns the active player who wears number. Any count of players can have no number. */
 export function findNumberHolder(players: readonly Player[], number: number | null): Player | undefined {
     return number === null ? undefined : players.find((player) => !player.archived && player.number === number);

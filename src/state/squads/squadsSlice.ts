@@ -28,6 +28,9 @@ export const squadsSlice = createSlice({
         seasonSelected(state, { payload }: PayloadAction<{ squadId: string; seasonId: string }>) {
             state.selectedSeasonIds[payload.squadId] = payload.seasonId;
         },
+        currentSeasonSelected(state, { payload }: PayloadAction<{ squadId: string }>) {
+            delete state.selectedSeasonIds[payload.squadId];
+        },
     },
     extraReducers: (builder) => {
         builder.addCase(dataCleared, () => initialState);
@@ -39,4 +42,4 @@ export const squadsSlice = createSlice({
     },
 });
 
-export const { squadsRead, squadDocumentUpdated, seasonSelected } = squadsSlice.actions;
+export const { squadsRead, squadDocumentUpdated, seasonSelected, currentSeasonSelected } = squadsSlice.actions;

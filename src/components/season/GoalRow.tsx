@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ImprovementGoal } from '@/domain/schemas/squad';
+import type { GoalProgress } from '@/domain/season/improvementGoals';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/i18n/formatters';
+import { routes } from '@/navigation/routes';
+import { spacing } from '@/styles/dimensions';
+
+import { useGoalFormatters } from './useGoalFormatters';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { ProgressBar } from '../common/ProgressBar';
+import { Touchable } from '../common/Touchable';
+
+interface GoalRowProps {
+    goal: ImprovementGoal;
+    subjectName: string;
+    progress: GoalProgress;
+}
+
+/** A goal with its recent average and progress bar. Pressing it opens the goal form. */
+export function GoalRow({ goal, subjectName, progress: { status, mean, matchCount, fraction } }: GoalRowProps): ReactElement {
+    const { t } = useTranslation();
+    const { formatMetricValue } = useFormatters();
+    const { formatGoal } = useGoalFormatters();
+    const isReached = status === 'reached';
+    const tone = isReached ? 'positive' : 'primary';
+    const meanText = formatMetricValue(goal.metric, mean, 1);
+    // Rounding can print an unmet mean as the target itself: 59.6% against 60%.
+    const isNearlyReached = !isReached && meanText === formatMetricValue(goal.metric, goal.target, 1);
+    const details =
+        status === 'notEnoughMatches'
+            ? [t('season.goals.notEnoughMatches'), t('season.goals.matchProgress', { played: matchCount, window: goal.window })]
+            : [
+                  t('season.goals.window', { count: goal.window }),
+                  isReached && t('season.goals.reached'),
+                  isNearlyReached && t('season.goals.nearlyReached'),
+              ];
+    return (
+        <Touchable
+            accessibilityHint={t('season.goalForm.editTitle')}
+            testID="improvement-goal"
+            style={styles.goal}
+            onPress={() => router.navigate(routes.editImprovementGoal(goal.squadId, goal.id))}
+        >
+            <View style={styles.row}>
+                <View style={styles.text}>
+                    <AppText variant="subtitle">{formatGoal(goal)}</AppText>
+                    <AppText variant="caption" tone="muted">
+                        {joinDetails([subjectName, ...details])}
+                    </AppText>
+                </View>
+                {isReached && <Icon name="check-circle" tone="positive" />}
+                <AppText variant="number" tone={mean === null ? 'muted' : tone}>
+                    {meanText}
+                </AppText>
+            </View>
+            <ProgressBar fraction={fraction} label={t('season.goals.progress')} tone={tone} />
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    goal: { gap: spacing.sm, paddingVertical: spacing.md },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    text: { flex: 1 },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { listGoals } from '@/domain/season/improvementGoals';
+import { isRate } from '@/domain/season/seasonMatches';
+import { buildTrend, type TrendQuery } from '@/domain/season/trend';
+import { getMetric, hasRate } from '@/domain/stats/metrics';
+
+import { BasisChip, MetricChip } from './SeasonChips';
+import type { LoadedSeason } from './SeasonLoader';
+import { NoMinutesCard } from './SeasonStatusCards';
+import { TrendCard } from './TrendCard';
+import { FilterChipRow } from '../common/FilterChip';
+
+interface TrendSectionProps extends LoadedSeason {
+    query: TrendQuery;
+    /** Goes before the metric chip. */
+    leadingChip?: ReactNode;
+    onQueryChange: (query: TrendQuery) => void;
+}
+
+/** The chart of query with the chips that change it. */
+export function TrendSection({ squadDocument, matches, query, leadingChip, onQueryChange }: TrendSectionProps): ReactElement {
+    const { playerId, metricId, basis } = query;
+    const trend = buildTrend(matches, query);
+    // A target is per match, so it has no place on an axis of rates.
+    const goals = isRate(metricId, basis)
+        ? []
+        : listGoals(squadDocument).filter((goal) => goal.playerId === playerId && goal.metric === metricId);
+    return (
+        <>
+            <FilterChipRow>
+                {leadingChip}
+                <MetricChip value={metricId} onChange={(value) => onQueryChange({ ...query, metricId: value })} />
+                {hasRate(getMetric(metricId)) && (
+                    <BasisChip value={basis} onChange={(value) => onQueryChange({ ...query, basis: value })} />
+                )}
+            </FilterChipRow>
+            {trend.points.some((point) => point.hasPlayed) ? (
+                <TrendCard key={playerId} query={query} trend={trend} goals={goals} />
+            ) : (
+                <NoMinutesCard />
+            )}
+        </>
+    );
+}
