@@ -5,6 +5,8 @@ import { shareAsync } from 'expo-sharing';
 import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { PDF_PAGE } from '@/styles/pdfPage';
+
 import type { PickedFile, SharedFile, SharedFileType } from './services';
 
 const SHARE_OPTIONS: Record<SharedFileType, { mimeType: string; UTI: string }> = {
@@ -12,10 +14,6 @@ const SHARE_OPTIONS: Record<SharedFileType, { mimeType: string; UTI: string }> =
     pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
     zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
 };
-
-const A4_SIZE_POINTS = { width: 595, height: 842 };
-/** iOS only. Android takes its margins from the @page rule of the HTML. */
-const PAGE_MARGINS_POINTS = { top: 36, right: 36, bottom: 36, left: 36 };
 
 export async function shareFile({ baseName, type, content }: SharedFile): Promise<void> {
     // The receiving app may read the file after the sheet closes, so each share removes the previous file instead of its own.
@@ -44,7 +42,11 @@ export async function pickFile(): Promise<PickedFile | null> {
 }
 
 export async function printPdf(html: string): Promise<string> {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS, margins: PAGE_MARGINS_POINTS });
+    const { width, height, margin } = PDF_PAGE;
+    // Only iOS reads margins. Android takes them from the @page rule of html.
+    const margins = { top: margin, right: margin, bottom: margin, left: margin };
+    // Without textZoom, Android scales the page's text by the system font size.
+    const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
     return uri;
 }
 
