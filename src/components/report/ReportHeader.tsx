@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Match } from '@/domain/schemas/match';
+import { useDeleteMatch } from '@/hooks/useDeleteMatch';
+import { navigateBack, routes } from '@/navigation/routes';
+
+import { useReopenCommand } from './useReopenCommand';
+import type { IconButtonProps } from '../common/IconButton';
+import { type MenuItem, MenuSheet } from '../common/MenuSheet';
+import { ScreenHeader, type ScreenHeaderProps } from '../common/ScreenHeader';
+
+/** A ScreenHeader with the menu that reopens, edits or deletes match. */
+export function ReportHeader({ match, actions = [], ...headerProps }: ScreenHeaderProps & { match: Match }): ReactElement {
+    const { t } = useTranslation();
+    const confirmDeleteMatch = useDeleteMatch();
+    const reopenCommand = useReopenCommand(match);
+    const [isMenuOpen, setIsMenuOpen] = useState(false);
+    const menuAction: IconButtonProps = {
+        icon: 'dots-vertical',
+        label: t('common.moreOptions'),
+        testID: 'report-menu',
+        onPress: () => setIsMenuOpen(true),
+    };
+    const menuItems: MenuItem[] = [
+        reopenCommand,
+        {
+            icon: 'pencil-outline',
+            label: t('report.menu.edit'),
+            testID: 'edit-match',
+            onPress: () => router.navigate(routes.editMatch(match.id)),
+        },
+        {
+            icon: 'trash-can-outline',
+            label: t('common.deleteMatch.label'),
+            isDestructive: true,
+            testID: 'delete-match',
+            onPress: () => confirmDeleteMatch(match, navigateBack),
+        },
+    ];
+    return (
+        <>
+            <ScreenHeader actions={[...actions, menuAction]} {...headerProps} />
+            {isMenuOpen && (
+                <MenuSheet
+                    title={t('common.versus', { opponent: match.opponent })}
+                    items={menuItems}
+                    onClose={() => setIsMenuOpen(false)}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,45 @@
+import type { Performance } from '@/domain/report/playerReport';
+import { ON_COURT_METRIC_IDS } from '@/domain/report/reportMetrics';
+import { computeRate, GAME_PHASES, getMetric, hasRate } from '@/domain/stats/metrics';
+import type { StatTotals } from '@/domain/stats/totals';
+
+import type { Localizer } from './localizer';
+
+interface KpiTableRow {
+    metricId: string;
+    label: string;
+    periodValues: string[];
+    total: string;
+}
+
+export interface KpiTable {
+    /** Empty when one period was played, since its column would repeat the total. */
+    periodLabels: string[];
+    groups: { title: string; rows: KpiTableRow[] }[];
+}
+
+/** Returns the value per 40 minutes, or the plain value of a metric that has no rate. */
+export function formatRate({ formatMetricValue }: Localizer, metricId: string, totals: StatTotals): string {
+    return formatMetricValue(metricId, computeRate(metricId, totals), hasRate(getMetric(metricId)) ? 1 : 0);
+}
+
+/** Groups the metrics of performance by game phase. Those with no phase come last. */
+export function buildKpiTable(localizer: Localizer, performance: Performance, isPlayer: boolean): KpiTable {
+    const { t, formatMetric, getMetricLabel, getPeriodOrdinal } = localizer;
+    const periodTotals = performance.periodTotals.length > 1 ? performance.periodTotals : [];
+    const metrics = performance.metrics.filter(({ id }) => isPlayer || !ON_COURT_METRIC_IDS.includes(id));
+    return {
+        periodLabels: periodTotals.map((_, index) => getPeriodOrdinal(index + 1)),
+        groups: [...GAME_PHASES, null].map((phase) => ({
+            title: phase ? t(`common.phases.${phase}`) : t('report.kpis.overall'),
+            rows: metrics
+                .filter((metric) => metric.phase === phase)
+                .map(({ id }) => ({
+                    metricId: id,
+                    label: getMetricLabel(id),
+                    periodValues: periodTotals.map((totals) => formatMetric(id, totals)),
+                    total: formatMetric(id, performance.totals),
+                })),
+        })),
+    };
+}
