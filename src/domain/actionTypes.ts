@@ -25,6 +25,8 @@ export interface ActionTypeEffect {
 
 export const CUSTOM_ACTION_ID_PREFIX = 'custom_';
 
+export const SHOT_OUTCOMES = ['on_target', 'off_target', 'blocked', 'goal'] as const;
+
 const EFFECTIVE_ACTION_TYPE_IDS = new Set(['goal', 'assist', 'recovery', 'foul_won', 'save']);
 
 export function isBuiltInActionType(actionTypeId: string): actionTypeId is BuiltInActionTypeId {

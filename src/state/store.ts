@@ -6,12 +6,13 @@ import type { OperationContext } from '@/domain/operationContext';
 import type { Services } from '@/services/services';
 
 import { clockSlice } from './clock/clockSlice';
+import { liveSlice } from './live/liveSlice';
 import { matchesSlice } from './matches/matchesSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { squadsSlice } from './squads/squadsSlice';
 import { saveStatusChanged, storageSlice } from './storage/storageSlice';
 
-const rootReducer = combineSlices(clockSlice, matchesSlice, settingsSlice, squadsSlice, storageSlice);
+const rootReducer = combineSlices(clockSlice, liveSlice, matchesSlice, settingsSlice, squadsSlice, storageSlice);
 
 interface ThunkDependencies {
     services: Services;

@@ -123,3 +123,9 @@ export function getLastLineup(timeline: LineupSegment[]): Lineup {
 export function getCurrentLineup(document: MatchDocument): Lineup {
     return getLastLineup(buildLineupTimeline(document));
 }
+
+/** Returns the position since which the slot has held its present player, or has been empty. */
+export function getSlotStart(timeline: LineupSegment[], slotIndex: number): EntryPosition {
+    const playerId = getLastLineup(timeline).slots[slotIndex];
+    return timeline[timeline.findLastIndex(({ lineup }) => lineup.slots[slotIndex] !== playerId) + 1].start;
+}

@@ -40,3 +40,7 @@ export function getCurrentTime(match: Match): MatchTime {
         ? { period: match.currentPeriod + 1, clockMs: 0 }
         : { period: match.currentPeriod, clockMs: match.clockMs };
 }
+
+export function clampToPlayedTime(match: Match, { period, clockMs }: MatchTime): MatchTime {
+    return { period, clockMs: Math.min(Math.max(clockMs, 0), getPlayedMs(match, period)) };
+}

@@ -2,7 +2,7 @@ import type { Match, MatchDocument } from '../schemas/match';
 import { SECOND_MS } from '../time';
 import { clampClockMs } from './clock';
 import { compareEntries, type MatchEntry, mergeEntries } from './entries';
-import { getPeriod, updatePeriod } from './matchTime';
+import { getPeriod, getPlayedMs, updatePeriod } from './matchTime';
 
 const PLANNED_END_TOLERANCE_MS = 30 * SECOND_MS;
 
@@ -86,4 +86,20 @@ export function reopenPeriod(document: MatchDocument): MatchDocument {
         match: { ...updatePeriod(match, match.currentPeriod, { endMs: null }), status: 'paused' },
         lineupChanges: lineupChanges.filter((change) => change.period <= match.currentPeriod),
     };
+}
+
+/** True from startNextPeriod until the clock moves or an event is logged in the new period. */
+export function canReturnToInterval({ match, events }: MatchDocument): boolean {
+    const { status, currentPeriod, clockMs } = match;
+    return status === 'paused' && currentPeriod > 1 && clockMs === 0 && events.at(-1)?.period !== currentPeriod;
+}
+
+/** Reverses startNextPeriod. */
+export function returnToInterval(document: MatchDocument): MatchDocument {
+    if (!canReturnToInterval(document)) {
+        return document;
+    }
+    const match = updatePeriod(document.match, document.match.currentPeriod, { hasStarted: false });
+    const currentPeriod = match.currentPeriod - 1;
+    return { ...document, match: { ...match, status: 'interval', currentPeriod, clockMs: getPlayedMs(match, currentPeriod) } };
 }

@@ -1,4 +1,4 @@
-export type MatchRuleCode =
+type MatchRuleCode =
     | 'playerRequired'
     | 'playerNotOnCourt'
     | 'playerAlreadyOnCourt'
@@ -9,7 +9,8 @@ export type MatchRuleCode =
     | 'assisterNotOnCourt'
     | 'timeNotPlayed';
 
-interface MatchRuleDetails {
+export interface MatchRuleViolation {
+    code: MatchRuleCode;
     playerId?: string;
     /** Clock time of the entry that breaks the rule. */
     clockMs?: number;
@@ -17,12 +18,10 @@ interface MatchRuleDetails {
 
 /** Thrown by a match operation that would break a rule. The input document stays unchanged. */
 export class MatchRuleError extends Error {
-    readonly code: MatchRuleCode;
-    readonly details: MatchRuleDetails;
+    readonly violation: MatchRuleViolation;
 
-    constructor(code: MatchRuleCode, details: MatchRuleDetails = {}) {
+    constructor(code: MatchRuleCode, details: Omit<MatchRuleViolation, 'code'> = {}) {
         super(`Match rule ${code} violated: ${JSON.stringify(details)}`);
-        this.code = code;
-        this.details = details;
+        this.violation = { code, ...details };
     }
 }
