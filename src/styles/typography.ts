@@ -19,6 +19,7 @@ function createTextStyle(fontFamily: string, fontSize: number, lineHeight: numbe
 }
 
 export const textStyles = {
+    clock: createTextStyle(fontFamilies.condensed, 80, 92),
     hero: createTextStyle(fontFamilies.condensed, 56, 64),
     display: createTextStyle(fontFamilies.condensed, 36, 44),
     headline: createTextStyle(fontFamilies.condensed, 32, 38),

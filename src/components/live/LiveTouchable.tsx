@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAppDispatch } from '@/hooks/useStore';
+import { playHaptic } from '@/state/settings/settingsThunks';
+import { radius } from '@/styles/dimensions';
+
+import { Touchable, type TouchableProps } from '../common/Touchable';
+
+export interface LiveTouchableProps extends Omit<TouchableProps, 'onPress'> {
+    /** Set when onPress plays a more specific haptic. */
+    hasOwnHaptic?: boolean;
+    onPress: () => void;
+}
+
+/** A rounded Touchable with centred content that answers each press with a haptic. */
+export function LiveTouchable({ hasOwnHaptic, onPress, style, ...touchableProps }: LiveTouchableProps): ReactElement {
+    const dispatch = useAppDispatch();
+
+    function handlePress(): void {
+        if (!hasOwnHaptic) {
+            dispatch(playHaptic('selection'));
+        }
+        onPress();
+    }
+
+    return <Touchable style={[styles.touchable, style]} onPress={handlePress} {...touchableProps} />;
+}
+
+const styles = StyleSheet.create({
+    touchable: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { MatchTime } from '@/domain/match/entries';
+import { clampToPlayedTime, listPlayedPeriods } from '@/domain/match/matchTime';
+import { formatClock } from '@/domain/time';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppDispatch } from '@/hooks/useStore';
+import { selectMatch } from '@/state/live/liveSelectors';
+import { readCurrentDocument } from '@/state/matches/matchThunks';
+
+import { ChoiceGrid } from './ChoiceGrid';
+import { AppText } from '../../common/AppText';
+import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
+import { TimeSteppers } from '../panels/TimeSteppers';
+
+export interface TimeEditorProps {
+    time: MatchTime;
+    onChange: (time: MatchTime) => void;
+}
+
+/** Returns a function that limits a time to what has been played at the moment of the call. */
+export function usePlayedTimeClamp(): (time: MatchTime) => MatchTime {
+    const dispatch = useAppDispatch();
+    const { matchId } = useLiveMatch();
+    return (time) => clampToPlayedTime(dispatch(readCurrentDocument(matchId)).match, time);
+}
+
+/** Picks a period that was played and a time within it. */
+export function TimeEditor({ time: { period, clockMs }, onChange }: TimeEditorProps): ReactElement {
+    const { t } = useTranslation();
+    const { getPeriodLabel } = useFormatters();
+    const clampTime = usePlayedTimeClamp();
+    const match = useLiveSelector(selectMatch);
+    const periods = listPlayedPeriods(match).map((value) => ({ value, label: getPeriodLabel(match, value) }));
+    return (
+        <>
+            {periods.length > 1 && (
+                <ChoiceGrid
+                    label={t('live.editor.period')}
+                    choices={periods}
+                    value={period}
+                    onChange={(value) => onChange(clampTime({ period: value, clockMs }))}
+                />
+            )}
+            <View style={styles.reading}>
+                <AppText variant="clock" tone="accent" allowFontScaling={false} aria-live="polite">
+                    {formatClock(clockMs)}
+                </AppText>
+            </View>
+            <TimeSteppers onStep={(stepMs) => onChange(clampTime({ period, clockMs: clockMs + stepMs }))} />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    reading: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,55 @@
+import { useWindowDimensions } from 'react-native';
+import { type EdgeInsets, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COURT_ASPECT_RATIO } from '@/domain/courtGeometry';
+import { TABLET_MIN_SIZE } from '@/styles/dimensions';
+
+export const LIVE_GAP = 6;
+
+/** Undo above the three rows of a prompt. */
+const MIN_FEED_HEIGHT = 192;
+
+const PHONE_SIZES = { scoreboardHeight: 44, railWidth: 84, minFeedWidth: 172, stripHeight: 92, gridHeight: 102, kpiRowHeight: 0 };
+const TABLET_SIZES = {
+    scoreboardHeight: 72,
+    railWidth: 128,
+    minFeedWidth: 260,
+    stripHeight: 150,
+    gridHeight: 200,
+    kpiRowHeight: 96,
+};
+
+export interface LiveLayout {
+    isPortrait: boolean;
+    isTablet: boolean;
+    padding: EdgeInsets;
+    /** The width inside padding. */
+    width: number;
+    courtWidth: number;
+    sizes: typeof PHONE_SIZES;
+}
+
+/** Gives the court all the space that the fixed-size controls leave. */
+export function computeLiveLayout(window: { width: number; height: number }, insets: EdgeInsets): LiveLayout {
+    const isPortrait = window.height > window.width;
+    const isTablet = Math.min(window.width, window.height) >= TABLET_MIN_SIZE;
+    const sizes = isTablet ? TABLET_SIZES : PHONE_SIZES;
+    const padding = {
+        top: Math.max(insets.top, 4),
+        right: Math.max(insets.right, LIVE_GAP),
+        bottom: Math.max(insets.bottom, LIVE_GAP),
+        left: Math.max(insets.left, LIVE_GAP),
+    };
+    const width = window.width - padding.left - padding.right;
+    const reservedWidth = isPortrait ? 0 : sizes.railWidth + sizes.minFeedWidth + 2 * LIVE_GAP;
+    const reservedHeight = isPortrait
+        ? 2 * sizes.scoreboardHeight + MIN_FEED_HEIGHT + sizes.stripHeight + sizes.gridHeight + 4 * LIVE_GAP
+        : sizes.scoreboardHeight + sizes.kpiRowHeight + sizes.gridHeight + 2 * LIVE_GAP;
+    const maxCourtHeight = window.height - padding.top - padding.bottom - reservedHeight;
+    const courtWidth = Math.floor(Math.min(width - reservedWidth, maxCourtHeight * COURT_ASPECT_RATIO));
+    return { isPortrait, isTablet, padding, width, courtWidth, sizes };
+}
+
+export function useLiveLayout(): LiveLayout {
+    return computeLiveLayout(useWindowDimensions(), useSafeAreaInsets());
+}

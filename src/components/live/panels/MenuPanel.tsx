@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { listPlayedPeriods } from '@/domain/match/matchTime';
+import { canReturnToInterval, returnToInterval } from '@/domain/match/periods';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppDispatch } from '@/hooks/useStore';
+import { routes } from '@/navigation/routes';
+import { flipDirection, openTimedPanel } from '@/state/live/entryThunks';
+import { panelOpened } from '@/state/live/liveSlice';
+import { selectLoadedMatchDocument } from '@/state/matches/matchSelectors';
+import { updateMatch } from '@/state/matches/matchThunks';
+import { spacing } from '@/styles/dimensions';
+
+import { Panel, PanelBody, PanelFooter, PanelHeading } from './Panel';
+import { AppText } from '../../common/AppText';
+import { CellGrid } from '../CellGrid';
+import { LiveButton } from '../LiveButton';
+import { useLiveLayout } from '../liveLayout';
+import { useLiveSelector } from '../LiveMatchContext';
+
+export function MenuPanel(): ReactElement {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const { getPeriodLabel } = useFormatters();
+    const { isPortrait } = useLiveLayout();
+    const document = useLiveSelector(selectLoadedMatchDocument);
+    const { match } = document;
+    const columnCount = isPortrait ? 2 : 4;
+    return (
+        <Panel>
+            <PanelBody>
+                <PanelHeading>{t('live.menu.title')}</PanelHeading>
+                <CellGrid columnCount={columnCount} style={styles.grid}>
+                    <LiveButton
+                        icon="playlist-plus"
+                        label={t('live.menu.addMissed')}
+                        testID="add-missed-event"
+                        onPress={() => dispatch(openTimedPanel(match.id, 'missedEvent'))}
+                    />
+                    <LiveButton
+                        icon="timer-edit-outline"
+                        label={t('live.clock.edit')}
+                        onPress={() => dispatch(panelOpened({ kind: 'clock' }))}
+                    />
+                    <LiveButton
+                        icon="pencil-outline"
+                        label={t('live.menu.editDetails')}
+                        onPress={() => router.navigate(routes.editMatch(match.id))}
+                    />
+                    {canReturnToInterval(document) && (
+                        <LiveButton
+                            icon="backup-restore"
+                            label={t('live.menu.returnToInterval')}
+                            onPress={() => dispatch(updateMatch(match.id, returnToInterval))}
+                        />
+                    )}
+                </CellGrid>
+                <PanelHeading>{t('live.switchSides')}</PanelHeading>
+                <AppText variant="caption" tone="muted">
+                    {t('live.menu.flipHint')}
+                </AppText>
+                <CellGrid columnCount={columnCount} style={styles.grid}>
+                    {listPlayedPeriods(match).map((period) => (
+                        <LiveButton
+                            key={period}
+                            icon="rotate-3d-variant"
+                            label={t('live.menu.flip', { period: getPeriodLabel(match, period) })}
+                            onPress={() => dispatch(flipDirection(match.id, period))}
+                        />
+                    ))}
+                </CellGrid>
+            </PanelBody>
+            <PanelFooter />
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({
+    grid: { flexGrow: 1, maxHeight: 180, marginBottom: spacing.sm },
+});

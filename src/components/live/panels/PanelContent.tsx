@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { isLineupChange } from '@/domain/match/entries';
+import type { LivePanel } from '@/state/live/liveSlice';
+
+import { ClockPanel } from './ClockPanel';
+import { MenuPanel } from './MenuPanel';
+import { CardRecipientPanel, EmptySlotPanel, GoalkeeperPanel } from './PlayerPickerPanels';
+import { StatsPanel } from './StatsPanel';
+import { SubstitutionPanel } from './SubstitutionPanel';
+import { EditEventPanel, MissedEventPanel } from '../editor/EventPanels';
+import { LineupChangePanel } from '../editor/LineupChangePanel';
+
+export function PanelContent({ panel }: { panel: LivePanel }): ReactElement {
+    switch (panel.kind) {
+        case 'menu':
+            return <MenuPanel />;
+        case 'stats':
+            return <StatsPanel />;
+        case 'clock':
+            return <ClockPanel />;
+        case 'substitution':
+            return <SubstitutionPanel time={panel.time} />;
+        case 'emptySlot':
+            return <EmptySlotPanel time={panel.time} />;
+        case 'goalkeeper':
+            return <GoalkeeperPanel time={panel.time} />;
+        case 'cardRecipient':
+            return <CardRecipientPanel cardTypeId={panel.cardTypeId} />;
+        case 'missedEvent':
+            return <MissedEventPanel time={panel.time} />;
+        case 'entry':
+            return isLineupChange(panel.entry) ? (
+                <LineupChangePanel change={panel.entry} />
+            ) : (
+                <EditEventPanel event={panel.entry} />
+            );
+    }
+}
