@@ -27,7 +27,12 @@ module.exports = {
     testTimeout: 180_000,
     workerIdleMemoryLimit: '1500MB',
     projects: [
-        { ...sharedConfig, displayName: 'logic', testMatch: ['<rootDir>/{src,test,dev,plugins}/**/*.test.ts'] },
+        {
+            ...sharedConfig,
+            displayName: 'logic',
+            transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+            testMatch: ['<rootDir>/{src,test,dev,plugins}/**/*.test.ts'],
+        },
         createScreenProject('ios'),
         createScreenProject('android'),
     ],
