@@ -120,21 +120,22 @@ export function moveLineupChange(document: MatchDocument, changeId: string, { pe
 }
 
 /** Removes entryIds and the events linked to them, and clears assistPlayerId on a goal that loses its assist. */
-function removeEntries(document: MatchDocument, entryIds: string[]): MatchDocument {
+function removeEntries(document: MatchDocument, entryIds: string[], context: OperationContext): MatchDocument {
     const removedIds = new Set<string | null>(entryIds);
     const unassistedGoalIds = new Set(document.events.filter(({ id }) => removedIds.has(id)).map((event) => event.linkedEventId));
-    return commitEntries({
+    const remainingDocument = {
         ...document,
         events: document.events
             .filter((event) => !removedIds.has(event.id) && !removedIds.has(event.linkedEventId))
             .map((event) => (unassistedGoalIds.has(event.id) ? { ...event, assistPlayerId: null } : event)),
         lineupChanges: document.lineupChanges.filter((change) => !removedIds.has(change.id)),
-    });
+    };
+    return commitEntries(syncLinkedRedCards(remainingDocument, context));
 }
 
-export function deleteEntry(document: MatchDocument, entryId: string): MatchDocument {
+export function deleteEntry(document: MatchDocument, entryId: string, context: OperationContext): MatchDocument {
     const event = findEvent(document, entryId);
-    return removeEntries(document, [event ? getEditableEvent(document, event).id : entryId]);
+    return removeEntries(document, [event ? getEditableEvent(document, event).id : entryId], context);
 }
 
 /** Returns the entries that Undo removes: those with the highest sequenceNumber, lineup changes first. */
@@ -144,7 +145,7 @@ export function listNewestEntries({ events, lineupChanges }: MatchDocument): Mat
     return entries.filter((entry) => entry.sequenceNumber === newestSequenceNumber);
 }
 
-export function undoNewestEntries(document: MatchDocument): MatchDocument {
+export function undoNewestEntries(document: MatchDocument, context: OperationContext): MatchDocument {
     const entryIds = listNewestEntries(document).map((entry) => entry.id);
-    return entryIds.length === 0 ? document : removeEntries(document, entryIds);
+    return entryIds.length === 0 ? document : removeEntries(document, entryIds, context);
 }

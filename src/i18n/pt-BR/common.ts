@@ -89,9 +89,9 @@ export const common: Translation<typeof source> = {
     outcomes: { goal: 'Gol', on_target: 'No gol', off_target: 'Para fora', blocked: 'Bloqueada' },
     shots: {
         goal: 'Gol',
-        on_target: 'Finalização no gol',
-        off_target: 'Finalização para fora',
-        blocked: 'Finalização bloqueada',
+        on_target: 'Chute no gol',
+        off_target: 'Chute para fora',
+        blocked: 'Chute bloqueado',
         none: 'Finalização',
     },
     attackTypes: {

@@ -23,7 +23,7 @@ export function EditEventPanel({ event: feedEvent }: { event: MatchEvent }): Rea
             onSave={(details) =>
                 dispatch(changeEntries(event.matchId, (source, context) => editEvent(source, event.id, details, context)))
             }
-            onDelete={() => dispatch(changeEntries(event.matchId, (source) => deleteEntry(source, event.id)))}
+            onDelete={() => dispatch(changeEntries(event.matchId, (source, context) => deleteEntry(source, event.id, context)))}
         />
     );
 }

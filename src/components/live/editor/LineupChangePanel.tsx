@@ -23,7 +23,7 @@ export function LineupChangePanel({ change }: { change: LineupChange }): ReactEl
             </AppText>
             <TimeEditor time={time} onChange={setTime} />
             <PanelFooter
-                onDelete={() => dispatch(changeEntries(change.matchId, (document) => deleteEntry(document, change.id)))}
+                onDelete={() => dispatch(changeEntries(change.matchId, (document, context) => deleteEntry(document, change.id, context)))}
                 onSave={() => dispatch(changeEntries(change.matchId, (document) => moveLineupChange(document, change.id, time)))}
             />
         </Panel>
