@@ -67,3 +67,9 @@ export async function enterText(label: string | RegExp, text: string) {
     fireEvent.changeText(screen.getByLabelText(label), text);
     await advanceTime(0);
 }
+
+export async function pressButtons(...names: (string | RegExp)[]) {
+    for (const name of names) {
+        await pressButton(name);
+    }
+}
