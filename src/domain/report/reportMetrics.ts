@@ -15,7 +15,7 @@ export interface PlayerOrder {
 /** Describe time on court, so they lead the player table and stay out of a team's KPI table. */
 export const ON_COURT_METRIC_IDS: readonly string[] = ['minutes', 'plusMinus'] satisfies BuiltInMetricId[];
 
-export function listPlayerHeadlineMetricIds({ isGoalkeeper }: PlayerReport): BuiltInMetricId[] {
+export function listPlayerHeadlineMetricIds({ isGoalkeeper }: Pick<PlayerReport, 'isGoalkeeper'>): BuiltInMetricId[] {
     return isGoalkeeper
         ? ['saves', 'goalsConceded', 'assists', 'ballBalance']
         : ['goals', 'assists', 'shotAccuracy', 'ballBalance'];
