@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { deleteEntry } from '@/domain/match/corrections';
 import { isLineupChange } from '@/domain/match/entries';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { logSubstitution, pressOnCourtSwitch, undoLastEntry } from '@/state/live/entryThunks';
+import { changeEntries, logSubstitution, pressOnCourtSwitch } from '@/state/live/entryThunks';
 import { selectFeedEntries, selectLineup, selectMatch } from '@/state/live/liveSelectors';
 
 import { EntrySummary } from './EntrySummary';
@@ -52,7 +53,9 @@ function TeamLineup({ period }: { period: number }): ReactElement {
                     variant="secondary"
                     icon="undo"
                     label={t('live.undo')}
-                    onPress={() => dispatch(undoLastEntry(matchId))}
+                    onPress={() =>
+                        dispatch(changeEntries(matchId, (document, context) => deleteEntry(document, changes[0].id, context)))
+                    }
                 />
             )}
         </>

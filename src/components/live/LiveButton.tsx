@@ -11,6 +11,8 @@ import { LiveTouchable, type LiveTouchableProps } from './LiveTouchable';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
+const NARROW_LAYOUT_WIDTH = 740;
+
 export interface LiveButtonProps extends Omit<LiveTouchableProps, 'children'> {
     label: string;
     icon?: IconName;
@@ -33,15 +35,23 @@ export function LiveButton({
     ...touchableProps
 }: LiveButtonProps): ReactElement {
     const { colors } = useAppTheme();
-    const { isTablet } = useLiveLayout();
+    const { isTablet, width } = useLiveLayout();
     const backgroundColor = isHighlighted ? colors.accent : (fill ?? colors.control);
     const contentTone = isHighlighted ? 'onAccent' : (tone ?? (fill ? 'onColor' : 'text'));
-    const phoneVariant = layout === 'cell' ? 'labelSmall' : 'label';
+    const phoneVariant = layout === 'cell' && width < NARROW_LAYOUT_WIDTH ? 'labelSmall' : 'label';
+    // A single word shrinks to fit rather than break across lines.
+    const lineCount = /[ -]/.test(label) ? 2 : 1;
     return (
         <LiveTouchable aria-label={label} style={[styles[layout], { backgroundColor }, style]} {...touchableProps}>
             {icon && <Icon name={icon} size={isTablet ? 30 : 22} tone={contentTone} />}
             {layout !== 'icon' && (
-                <AppText variant={isTablet ? 'title' : phoneVariant} tone={contentTone} numberOfLines={2} style={styles.label}>
+                <AppText
+                    variant={isTablet ? 'title' : phoneVariant}
+                    tone={contentTone}
+                    numberOfLines={lineCount}
+                    adjustsFontSizeToFit={lineCount === 1}
+                    style={styles.label}
+                >
                     {label}
                 </AppText>
             )}
@@ -53,5 +63,5 @@ const styles = StyleSheet.create({
     cell: { flexGrow: 1, paddingHorizontal: 1 },
     inline: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.md },
     icon: { paddingHorizontal: spacing.sm },
-    label: { textAlign: 'center', maxWidth: '100%', flexShrink: 1 },
+    label: { textAlign: 'center', letterSpacing: -0.2, maxWidth: '100%', flexShrink: 1 },
 });

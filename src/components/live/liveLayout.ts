@@ -6,12 +6,12 @@ import { TABLET_MIN_SIZE } from '@/styles/dimensions';
 
 export const LIVE_GAP = 6;
 
-/** Undo above the three rows of a prompt. */
-const MIN_FEED_HEIGHT = 192;
+/** Three rows of answers. */
+const MIN_PROMPT_HEIGHT = 148;
 
-const PHONE_SIZES = { scoreboardHeight: 44, railWidth: 84, minFeedWidth: 172, stripHeight: 92, gridHeight: 102, kpiRowHeight: 0 };
+const PHONE_SIZES = { buttonHeight: 44, railWidth: 84, minFeedWidth: 172, stripHeight: 92, gridHeight: 102, kpiRowHeight: 0 };
 const TABLET_SIZES = {
-    scoreboardHeight: 72,
+    buttonHeight: 72,
     railWidth: 128,
     minFeedWidth: 260,
     stripHeight: 150,
@@ -43,8 +43,8 @@ export function computeLiveLayout(window: { width: number; height: number }, ins
     const width = window.width - padding.left - padding.right;
     const reservedWidth = isPortrait ? 0 : sizes.railWidth + sizes.minFeedWidth + 2 * LIVE_GAP;
     const reservedHeight = isPortrait
-        ? 2 * sizes.scoreboardHeight + MIN_FEED_HEIGHT + sizes.stripHeight + sizes.gridHeight + 4 * LIVE_GAP
-        : sizes.scoreboardHeight + sizes.kpiRowHeight + sizes.gridHeight + 2 * LIVE_GAP;
+        ? 3 * sizes.buttonHeight + MIN_PROMPT_HEIGHT + sizes.stripHeight + sizes.gridHeight + 4 * LIVE_GAP
+        : sizes.buttonHeight + sizes.kpiRowHeight + sizes.gridHeight + 2 * LIVE_GAP;
     const maxCourtHeight = window.height - padding.top - padding.bottom - reservedHeight;
     const courtWidth = Math.floor(Math.min(width - reservedWidth, maxCourtHeight * COURT_ASPECT_RATIO));
     return { isPortrait, isTablet, padding, width, courtWidth, sizes };

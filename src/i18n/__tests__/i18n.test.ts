@@ -7,7 +7,9 @@ import { createValueFormatters } from '../valueFormatters';
 /** Returns the sorted interpolation names of each string, by key path. */
 function listPlaceholders(strings, prefix = '') {
     return Object.entries(strings).flatMap(([key, value]) =>
-        typeof value === 'string' ? [[prefix + key, [...new Set(value.match(/{{\w+}}/g))].sort()]] : listPlaceholders(value, `${prefix}${key}.`)
+        typeof value === 'string'
+            ? [[prefix + key, [...new Set(value.match(/{{\w+}}/g))].sort()]]
+            : listPlaceholders(value, `${prefix}${key}.`)
     );
 }
 
@@ -30,7 +32,11 @@ describe('resolveLocale', () => {
 
 describe('Portuguese', () => {
     it('uses the plural for 0', () => {
-        expect([0, 1, 2].map((count) => createI18n('pt-BR').t('common.counts.goals', { count }))).toEqual(['0 gols', '1 gol', '2 gols']);
+        expect([0, 1, 2].map((count) => createI18n('pt-BR').t('common.counts.goals', { count }))).toEqual([
+            '0 gols',
+            '1 gol',
+            '2 gols',
+        ]);
     });
 
     it('has the same plurals without Intl.PluralRules', () => {
@@ -38,7 +44,11 @@ describe('Portuguese', () => {
             throw new TypeError('Intl.PluralRules is not a constructor');
         });
 
-        expect([0, 1, 2].map((count) => createI18n('pt-BR').t('common.counts.goals', { count }))).toEqual(['0 gols', '1 gol', '2 gols']);
+        expect([0, 1, 2].map((count) => createI18n('pt-BR').t('common.counts.goals', { count }))).toEqual([
+            '0 gols',
+            '1 gol',
+            '2 gols',
+        ]);
     });
 
     it('lays the European strings over the Brazilian ones', () => {

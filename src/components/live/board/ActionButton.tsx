@@ -23,12 +23,15 @@ export function ActionButton({ buttonId }: { buttonId: string }): ReactElement {
     const dispatch = useAppDispatch();
     const { matchId } = useLiveMatch();
     const { getButtonLabel } = useLiveText();
-    const { icon, fill } = getActionAppearance(createActionInput(buttonId, null).actionTypeId);
+    const { icon, fill, tint } = getActionAppearance(createActionInput(buttonId, null).actionTypeId);
+    const isYellow = buttonId === 'yellow_card';
+    const actionFill = isYellow ? tint : fill;
     return (
         <LiveButton
             label={getButtonLabel(buttonId)}
             icon={icon}
-            fill={isPlayerButton(buttonId) ? fill : undefined}
+            fill={isPlayerButton(buttonId) ? actionFill : undefined}
+            tone={isYellow ? 'onAccent' : undefined}
             hasOwnHaptic
             testID={`action-${buttonId}`}
             onPress={() => dispatch(pressActionButton(matchId, buttonId))}

@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         gap: spacing.sm,
-        paddingTop: spacing.lg,
+        paddingTop: spacing.xxl,
         pointerEvents: 'box-none',
     },
     chips: { width: '72%', minHeight: '46%' },

@@ -32,7 +32,7 @@ export function FeedColumn(): ReactElement {
                 disabled={!hasEntries}
                 hasOwnHaptic
                 testID="undo"
-                style={[styles.undo, { height: sizes.scoreboardHeight }]}
+                style={[styles.undo, { height: sizes.buttonHeight }]}
                 onPress={() => dispatch(undoLastEntry(matchId))}
             />
             <PromptHost>

@@ -42,7 +42,7 @@ export function HintPill({ text, emphasis }: Hint): ReactElement {
 const styles = StyleSheet.create({
     frame: {
         position: 'absolute',
-        top: spacing.md,
+        top: spacing.xs,
         left: spacing.md,
         right: spacing.md,
         alignItems: 'center',

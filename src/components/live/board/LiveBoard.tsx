@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: LIVE_GAP },
     courtColumn: { gap: LIVE_GAP },
     // The longest label, "Recuperação", needs 78 points in each of the four columns.
-    grid: { flex: 1.1, minWidth: 324 },
+    grid: { flex: 1.2, minWidth: 324 },
     kpis: {
         justifyContent: 'center',
         paddingHorizontal: spacing.xl,

@@ -20,6 +20,8 @@ import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 import { TappableCourt } from '../TappableCourt';
 
 const MARKER_DURATION_MS = 2000;
+/** Keeps the corner labels inside the touchlines. */
+const LABEL_INSET_RATIO = 0.034;
 
 export function LiveCourt(): ReactElement {
     const dispatch = useAppDispatch();
@@ -46,7 +48,9 @@ export function LiveCourt(): ReactElement {
             <TappableCourt width={courtWidth} markerLocation={markerLocation} testID="court" onTap={logLocation} />
             <CourtStatus />
             <CourtControls />
-            <CourtHint />
+            <View style={styles.hintArea}>
+                <CourtHint />
+            </View>
         </View>
     );
 }
@@ -57,12 +61,14 @@ function CourtStatus(): ReactElement {
     const { attackDirection, hasStarted } = useLiveSelector(selectCurrentPeriod);
     const isRunning = useLiveSelector(selectIsClockRunning);
     const isLocationPrompted = useAppSelector((state) => selectPrompt(state)?.kind === 'location');
+    const { courtWidth } = useLiveLayout();
     const isStopped = hasStarted && !isRunning;
     return (
         <View
             style={[
                 StyleSheet.absoluteFill,
                 styles.status,
+                { padding: courtWidth * LABEL_INSET_RATIO },
                 attackDirection === 'right' && styles.reversedStatus,
                 !isRunning && styles.dimmedStatus,
                 isStopped && styles.stoppedStatus,
@@ -90,11 +96,11 @@ const styles = StyleSheet.create({
         borderRadius: radius.control,
         backgroundColor: courtColors.floor,
     },
+    hintArea: { position: 'absolute', top: spacing.sm, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
     status: {
         flexDirection: 'row',
         alignItems: 'flex-end',
         justifyContent: 'space-between',
-        padding: spacing.md,
         borderWidth: 3,
         borderColor: 'transparent',
         borderRadius: radius.control,

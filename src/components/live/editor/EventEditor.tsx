@@ -83,7 +83,7 @@ export function EventEditor({ initialDraft, sequenceNumber, onSave, onDelete }: 
                 </View>
                 <View style={styles.sideColumn}>
                     {hasLocation && <LocationField draft={draft} width={courtWidth * COURT_SCALE} onChange={updateDraft} />}
-                    <View style={[styles.timeRow, { height: sizes.scoreboardHeight }]}>
+                    <View style={[styles.timeRow, { height: sizes.buttonHeight }]}>
                         {!isAssist && <TimeField time={draft} onChange={updateDraft} onExpand={() => setExpandedField('time')} />}
                         {hasLocation && (
                             <LiveButton

@@ -28,7 +28,7 @@ export function EventFieldRow<Value>({ field, onShowAll }: EventFieldRowProps<Va
     return (
         <View style={styles.field}>
             <PanelHeading>{label}</PanelHeading>
-            <View role="radiogroup" aria-label={label} style={[styles.row, { height: sizes.scoreboardHeight }]}>
+            <View role="radiogroup" aria-label={label} style={[styles.row, { height: sizes.buttonHeight }]}>
                 {choices.slice(0, visibleCount).map((choice) => (
                     <ChoiceButton
                         key={String(choice.value)}

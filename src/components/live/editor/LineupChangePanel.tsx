@@ -23,7 +23,9 @@ export function LineupChangePanel({ change }: { change: LineupChange }): ReactEl
             </AppText>
             <TimeEditor time={time} onChange={setTime} />
             <PanelFooter
-                onDelete={() => dispatch(changeEntries(change.matchId, (document, context) => deleteEntry(document, change.id, context)))}
+                onDelete={() =>
+                    dispatch(changeEntries(change.matchId, (document, context) => deleteEntry(document, change.id, context)))
+                }
                 onSave={() => dispatch(changeEntries(change.matchId, (document) => moveLineupChange(document, change.id, time)))}
             />
         </Panel>

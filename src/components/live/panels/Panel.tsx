@@ -55,7 +55,7 @@ export function PanelFooter({ children, onDelete, onSave }: PanelFooterProps): R
     const dispatch = useAppDispatch();
     const { sizes } = useLiveLayout();
     return (
-        <View style={[styles.footer, { minHeight: sizes.scoreboardHeight }]}>
+        <View style={[styles.footer, { minHeight: sizes.buttonHeight }]}>
             <View style={styles.footerStart}>
                 {onDelete && (
                     <LiveButton

@@ -6,20 +6,23 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { getShirtLabel } from '@/domain/match/participants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { selectLineup, selectLiveStats, selectPlayingTimeMs, type StatsScope } from '@/state/live/liveSelectors';
+import { getActionAppearance } from '@/styles/actionAppearance';
 import { liveColors } from '@/styles/colors';
 
 import { AppText } from '../../common/AppText';
+import { Icon } from '../../common/Icon';
 import { useLiveLayout } from '../liveLayout';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 import { RunningTime } from '../RunningTime';
 
+const TIME_COLUMN = { id: 'time', icon: 'timer-outline' } as const;
 const COLUMNS = [
-    { id: 'goals', metricIds: ['goals'] },
-    { id: 'assists', metricIds: ['assists'] },
-    { id: 'shots', metricIds: ['shotsOnTarget', 'shots'] },
-    { id: 'recoveries', metricIds: ['recoveries'] },
-    { id: 'losses', metricIds: ['losses'] },
-    { id: 'plusMinus', metricIds: ['plusMinus'] },
+    { id: 'goals', metricIds: ['goals'], icon: getActionAppearance('goal').icon },
+    { id: 'assists', metricIds: ['assists'], icon: getActionAppearance('assist').icon },
+    { id: 'shots', metricIds: ['shotsOnTarget', 'shots'], icon: getActionAppearance('shot').icon },
+    { id: 'recoveries', metricIds: ['recoveries'], icon: getActionAppearance('recovery').icon },
+    { id: 'losses', metricIds: ['losses'], icon: getActionAppearance('loss').icon },
+    { id: 'plusMinus', metricIds: ['plusMinus'], icon: 'plus-minus-variant' },
 ] as const;
 
 /** One row for each player, with those on court above a line. */
@@ -27,7 +30,7 @@ export function PlayerStatsTable({ scope }: { scope: StatsScope }): ReactElement
     const { t } = useTranslation();
     const { formatMetric, getMetricLabel } = useFormatters();
     const { participants } = useLiveMatch();
-    const { isTablet } = useLiveLayout();
+    const { isPortrait, isTablet } = useLiveLayout();
     const { slots } = useLiveSelector(selectLineup);
     const stats = useLiveSelector((state, matchId) => selectLiveStats(state, matchId, scope));
     const orderedParticipants = sort(participants, ({ id }) => !slots.includes(id));
@@ -37,9 +40,9 @@ export function PlayerStatsTable({ scope }: { scope: StatsScope }): ReactElement
         <View style={styles.table}>
             <View aria-hidden style={styles.headerRow}>
                 <View style={styles.player} />
-                {(['time', ...COLUMNS.map(({ id }) => id)] as const).map((id) => (
+                {[TIME_COLUMN, ...COLUMNS].map(({ id, icon }) => (
                     <AppText key={id} variant="footnote" tone="muted" numberOfLines={1} style={styles.cell}>
-                        {t(`live.stats.columns.${id}`)}
+                        {isPortrait && !isTablet ? <Icon name={icon} size={14} tone="muted" /> : t(`live.stats.columns.${id}`)}
                     </AppText>
                 ))}
             </View>

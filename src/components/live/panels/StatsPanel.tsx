@@ -18,22 +18,9 @@ import { LiveButton } from '../LiveButton';
 import { useLiveLayout } from '../liveLayout';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 
-const METRIC_IDS = {
-    team: ['shots', 'shotAccuracy', 'conversion', 'ballBalance', 'saves'],
-    single: [
-        'goals',
-        'assists',
-        'shots',
-        'shotAccuracy',
-        'conversion',
-        'recoveries',
-        'losses',
-        'ballBalance',
-        'saves',
-        'effectiveActions',
-        'plusMinus',
-    ],
-};
+const KEY_METRIC_IDS = ['shots', 'shotAccuracy', 'conversion', 'ballBalance', 'saves'];
+/** Shown where there is room: on a tablet, or with no player table. */
+const EXTENDED_METRIC_IDS = ['goals', 'assists', ...KEY_METRIC_IDS, 'recoveries', 'losses', 'effectiveActions', 'plusMinus'];
 
 export function StatsPanel(): ReactElement {
     const { t } = useTranslation();
@@ -75,7 +62,7 @@ export function StatsPanel(): ReactElement {
 function KpiGrid({ scope }: { scope: StatsScope }): ReactElement {
     const { t } = useTranslation();
     const { formatMetric, getShortMetricLabel } = useFormatters();
-    const { isPortrait } = useLiveLayout();
+    const { isPortrait, isTablet } = useLiveLayout();
     const { mode, participants } = useLiveMatch();
     const customActionTypes = useAppSelector(selectCustomActionTypes);
     const stats = useLiveSelector((state, matchId) => selectLiveStats(state, matchId, scope));
@@ -97,7 +84,7 @@ function KpiGrid({ scope }: { scope: StatsScope }): ReactElement {
         <View style={styles.kpis}>
             <PanelBody>
                 <CellGrid columnCount={isPortrait ? 3 : landscapeColumnCount} style={styles.kpiGrid}>
-                    {METRIC_IDS[mode].map(renderMetric)}
+                    {(mode === 'single' || isTablet ? EXTENDED_METRIC_IDS : KEY_METRIC_IDS).map(renderMetric)}
                     <KpiTile
                         label={t('live.stats.fouls')}
                         value={`${formatMetric('foulsCommitted', totals)} / ${formatMetric('foulsWon', totals)}`}

@@ -15,20 +15,26 @@ import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 export function ScoreLine(): ReactElement {
     const { getTeamName } = useFormatters();
     const { mode } = useLiveMatch();
-    const { isTablet, isPortrait } = useLiveLayout();
+    const { isTablet } = useLiveLayout();
     const score = useLiveSelector((state, matchId) => formatScore(selectMatch(state, matchId)));
     const opponent = useLiveSelector((state, matchId) => selectMatch(state, matchId).opponent);
     const squad = useLiveSelector((state, matchId) => selectSquadDocument(state, selectMatch(state, matchId).squadId)?.squad);
     const nameVariant = isTablet ? 'title' : 'label';
     return (
-        <View style={[styles.line, isPortrait && styles.centeredLine]}>
+        <View style={styles.line}>
             <View style={[styles.side, styles.ourSide]}>
                 <AppText variant={nameVariant} numberOfLines={1} style={styles.name}>
                     {squad && getTeamName(squad)}
                 </AppText>
                 {mode === 'team' && <FoulDots actionTypeId="foul_committed" />}
             </View>
-            <AppText variant={isTablet ? 'hero' : 'display'} allowFontScaling={false} aria-live="polite" testID="score">
+            <AppText
+                variant={isTablet ? 'hero' : 'display'}
+                allowFontScaling={false}
+                aria-live="polite"
+                testID="score"
+                style={styles.score}
+            >
                 {score}
             </AppText>
             <View style={styles.side}>
@@ -43,7 +49,7 @@ export function ScoreLine(): ReactElement {
 
 const styles = StyleSheet.create({
     line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    centeredLine: { justifyContent: 'center' },
+    score: { letterSpacing: 2 },
     side: { flex: 1, maxWidth: 240 },
     ourSide: { alignItems: 'flex-end' },
     name: { maxWidth: '100%' },

@@ -17,7 +17,7 @@ export function Scoreboard(): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const { isPortrait, sizes } = useLiveLayout();
-    const rowHeight = { height: sizes.scoreboardHeight };
+    const rowHeight = { height: sizes.buttonHeight };
     const clockRow = (
         <View style={[styles.clockRow, rowHeight]}>
             <ClockControls />

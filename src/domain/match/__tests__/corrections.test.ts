@@ -7,7 +7,9 @@ import { createEventDraft, resolveEventDraft } from '../eventDraft';
 import { getCurrentLineup } from '../lineup';
 
 function buildAssistedGoal() {
-    return buildMatch().setClock('10:00').logAction('goal', 7, { assistPlayerId: getPlayerId(10), attackType: 'set_piece' }).document;
+    return buildMatch()
+        .setClock('10:00')
+        .logAction('goal', 7, { assistPlayerId: getPlayerId(10), attackType: 'set_piece' }).document;
 }
 
 function editFirstEvent(document, changes) {
@@ -25,12 +27,16 @@ describe('editEvent', () => {
     it('turns a goal with another outcome into a shot with no assist', () => {
         const document = editFirstEvent(buildAssistedGoal(), { outcome: 'blocked' });
 
-        expect(document.events).toMatchObject([{ actionTypeId: 'shot', outcome: 'blocked', assistPlayerId: null, attackType: null }]);
+        expect(document.events).toMatchObject([
+            { actionTypeId: 'shot', outcome: 'blocked', assistPlayerId: null, attackType: null },
+        ]);
         expect(getScoreText(document)).toBe('0–0');
     });
 
     it('clears the player and the location of an event that becomes a conceded goal', () => {
-        const document = editFirstEvent(buildMatch().logAction('save', 1, { x: 0.1, y: 0.5 }).document, { actionTypeId: 'goal_conceded' });
+        const document = editFirstEvent(buildMatch().logAction('save', 1, { x: 0.1, y: 0.5 }).document, {
+            actionTypeId: 'goal_conceded',
+        });
 
         expect(document.events).toMatchObject([{ playerId: null, x: null, y: null, againstUs: true }]);
     });
@@ -54,7 +60,11 @@ describe('editEvent', () => {
     });
 
     it('checks the assister against the lineup at the edited time', () => {
-        const { document } = buildMatch().setClock('5:00').substitutePlayers([4], [5]).setClock('6:00').logAction('goal', 7, { assistPlayerId: getPlayerId(5) });
+        const { document } = buildMatch()
+            .setClock('5:00')
+            .substitutePlayers([4], [5])
+            .setClock('6:00')
+            .logAction('goal', 7, { assistPlayerId: getPlayerId(5) });
 
         expect(() => editFirstEvent(document, { clockMs: parseClock('4:00') })).toThrow('assisterNotOnCourt');
     });
@@ -98,7 +108,9 @@ describe('deleteEntry', () => {
     it('keeps the goal of a deleted assist', () => {
         const source = buildAssistedGoal();
 
-        expect(deleteEntry(source, source.events[1].id, createContext()).events).toMatchObject([{ actionTypeId: 'goal', assistPlayerId: null }]);
+        expect(deleteEntry(source, source.events[1].id, createContext()).events).toMatchObject([
+            { actionTypeId: 'goal', assistPlayerId: null },
+        ]);
     });
 
     it('refuses to delete a substitution that a later one depends on', () => {
@@ -137,7 +149,12 @@ describe('moveLineupChange', () => {
     });
 
     it('names the later change that it contradicts', () => {
-        const { document } = buildMatch().setClock('5:00').substitutePlayers([4], [5]).setClock('8:00').substitutePlayers([5], [8]).setClock('10:00');
+        const { document } = buildMatch()
+            .setClock('5:00')
+            .substitutePlayers([4], [5])
+            .setClock('8:00')
+            .substitutePlayers([5], [8])
+            .setClock('10:00');
 
         expect(() => moveLineupChange(document, document.lineupChanges[0].id, { period: 1, clockMs: parseClock('9:00') })).toThrow(
             'playerNotOnCourt violated: {"playerId":"player-5","clockMs":480000}'

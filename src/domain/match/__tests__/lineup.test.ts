@@ -49,7 +49,12 @@ describe('substitutions', () => {
     });
 
     it('replaces the outfield players with four bench players', () => {
-        expect(resolveSelection(buildMatch(), [], [5, 8, 11, 6]).outgoingPlayerIds).toEqual(['player-4', 'player-7', 'player-10', 'player-9']);
+        expect(resolveSelection(buildMatch(), [], [5, 8, 11, 6]).outgoingPlayerIds).toEqual([
+            'player-4',
+            'player-7',
+            'player-10',
+            'player-9',
+        ]);
     });
 
     it('has no four-player shortcut while the team is short', () => {
@@ -127,7 +132,12 @@ describe('cards', () => {
     });
 
     it('ends the stint at a red card', () => {
-        const { document } = buildMatch().setClock('5:00').substitutePlayers([4], [5]).setClock('8:00').logAction('red_card', 5).finishMatch();
+        const { document } = buildMatch()
+            .setClock('5:00')
+            .substitutePlayers([4], [5])
+            .setClock('8:00')
+            .logAction('red_card', 5)
+            .finishMatch();
 
         expect(getPlayerMetric(document, 5, 'minutes')).toBe(3);
     });
@@ -152,13 +162,21 @@ describe('cards', () => {
 
 describe('time on court', () => {
     it('settles plus/minus at equal times by the logging order', () => {
-        const { document } = buildMatch().setClock('5:00').logAction('goal', 7).substitutePlayers([4], [5]).logAction('goal_conceded');
+        const { document } = buildMatch()
+            .setClock('5:00')
+            .logAction('goal', 7)
+            .substitutePlayers([4], [5])
+            .logAction('goal_conceded');
 
         expect([4, 5, 7].map((shirtNumber) => getPlayerMetric(document, shirtNumber, 'plusMinus'))).toEqual([1, -1, 0]);
     });
 
     it("rates an athlete's 2 goals in 14 minutes as 5.7 per 40", () => {
-        const { document } = buildMatch(createAthlete()).logActions(2, 'goal', 7).setClock('14:00').applyOperation(toggleAthleteOnCourt).finishMatch();
+        const { document } = buildMatch(createAthlete())
+            .logActions(2, 'goal', 7)
+            .setClock('14:00')
+            .applyOperation(toggleAthleteOnCourt)
+            .finishMatch();
 
         expect(computeRate('goals', computeMatchStats(document, []).players['player-7'])).toBeCloseTo(5.7, 1);
     });

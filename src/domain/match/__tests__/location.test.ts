@@ -35,7 +35,11 @@ describe('flipPeriodDirection', () => {
 
     it('rotates only the locations of the flipped period', () => {
         const location = { x: 0.9, y: 0.2 };
-        const { document } = buildMatch().logAction('loss', 4, location).endPeriod().startNextPeriod().logAction('loss', 4, location);
+        const { document } = buildMatch()
+            .logAction('loss', 4, location)
+            .endPeriod()
+            .startNextPeriod()
+            .logAction('loss', 4, location);
 
         expect(flipPeriodDirection(document, 1).events.map(getEventLocation)).toEqual([{ x: 0.1, y: 0.8 }, location]);
     });

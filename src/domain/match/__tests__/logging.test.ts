@@ -88,7 +88,9 @@ describe('the Assist action in team mode', () => {
     });
 
     it('is refused for a player who came on after the goal', () => {
-        expect(() => buildMatch().logAction('goal', 7).substitutePlayers([4], [5]).logAction('assist', 5)).toThrow('assisterNotOnCourt');
+        expect(() => buildMatch().logAction('goal', 7).substitutePlayers([4], [5]).logAction('assist', 5)).toThrow(
+            'assisterNotOnCourt'
+        );
     });
 });
 
@@ -131,7 +133,9 @@ describe('single mode', () => {
     });
 
     it('returns the athlete to the bench when that action is undone', () => {
-        const { document } = buildMatch(createAthlete(), { starterNumbers: [] }).logAction('shot', 7).applyOperation(undoNewestEntries);
+        const { document } = buildMatch(createAthlete(), { starterNumbers: [] })
+            .logAction('shot', 7)
+            .applyOperation(undoNewestEntries);
 
         expect(getCurrentLineup(document).slots).toEqual([null]);
     });

@@ -72,11 +72,19 @@ describe('reopenPeriod', () => {
     });
 
     it('drops lineup changes made at the interval', () => {
-        expect(buildMatch().endPeriod().substitutePlayers([4], [5]).applyOperation(reopenPeriod).document.lineupChanges).toEqual([]);
+        expect(buildMatch().endPeriod().substitutePlayers([4], [5]).applyOperation(reopenPeriod).document.lineupChanges).toEqual(
+            []
+        );
     });
 
     it('gives identical numbers when the match is finished again', () => {
-        const { document } = buildMatch().logAction('goal', 7).endPeriod().startNextPeriod().setClock('21:10').substitutePlayers([4], [5]).endPeriod('21:10');
+        const { document } = buildMatch()
+            .logAction('goal', 7)
+            .endPeriod()
+            .startNextPeriod()
+            .setClock('21:10')
+            .substitutePlayers([4], [5])
+            .endPeriod('21:10');
 
         expect(computeMatchStats(endPeriod(reopenPeriod(document)), [])).toEqual(computeMatchStats(document, []));
     });

@@ -51,15 +51,20 @@ function pickDraftChanges(document, pickItem) {
 /** Each returns a thunk for the open period of document, or a falsy value when it does not apply. */
 const PERIOD_COMMANDS = {
     log: (document, pickItem) => logButtonAction(document.match.id, pickItem(BUTTON_IDS), pickCourtPlayerId(document, pickItem)),
-    card: (document, pickItem) => logButtonAction(document.match.id, pickItem(CARD_IDS), pickItem(document.appearances.slice(-7, 6)).playerId),
+    card: (document, pickItem) =>
+        logButtonAction(document.match.id, pickItem(CARD_IDS), pickItem(document.appearances.slice(-7, 6)).playerId),
     substitute(document, pickItem) {
         const outgoingPlayerIds = pickItem([[], [pickCourtPlayerId(document, pickItem)], [pickCourtPlayerId(document, pickItem)]]);
         const substitution = { outgoingPlayerIds, incomingPlayerIds: [pickPlayerId(document, pickItem)], goalkeeperId: null };
-        return document.match.mode === 'team' ? logSubstitution(document.match.id, substitution) : pressOnCourtSwitch(document.match.id);
+        return document.match.mode === 'team'
+            ? logSubstitution(document.match.id, substitution)
+            : pressOnCourtSwitch(document.match.id);
     },
     edit(document, pickItem) {
         const event = document.events.length > 0 && getEditableEvent(document, pickItem(document.events));
-        const details = event && resolveEventDraft(document, { ...event, buttonId: getButtonId(event), ...pickDraftChanges(document, pickItem) });
+        const details =
+            event &&
+            resolveEventDraft(document, { ...event, buttonId: getButtonId(event), ...pickDraftChanges(document, pickItem) });
         return details && changeEntries(document.match.id, (source, context) => editEvent(source, event.id, details, context));
     },
     addMissed(document, pickItem) {
@@ -69,7 +74,9 @@ const PERIOD_COMMANDS = {
     },
     moveSubstitution(document, pickItem) {
         const change = pickItem(document.lineupChanges);
-        return change && changeEntries(document.match.id, (source) => moveLineupChange(source, change.id, pickTime(source, pickItem)));
+        return (
+            change && changeEntries(document.match.id, (source) => moveLineupChange(source, change.id, pickTime(source, pickItem)))
+        );
     },
     delete({ match, events, lineupChanges }, pickItem) {
         const entry = pickItem([...events, ...lineupChanges]);
@@ -108,9 +115,14 @@ function expectLinksToResolve({ events }) {
 }
 
 function expectValidStints(document) {
-    const stints = deriveStints(document).map((stint) => ({ ...stint, endMs: stint.inMs + getStintDurationMs(document.match, stint) }));
+    const stints = deriveStints(document).map((stint) => ({
+        ...stint,
+        endMs: stint.inMs + getStintDurationMs(document.match, stint),
+    }));
     for (const { period, inMs, endMs } of stints) {
-        const playerIds = stints.filter((other) => other.period === period && other.inMs <= inMs && inMs < other.endMs).map((other) => other.playerId);
+        const playerIds = stints
+            .filter((other) => other.period === period && other.inMs <= inMs && inMs < other.endMs)
+            .map((other) => other.playerId);
         expect(inMs >= 0 && inMs < endMs && endMs <= getPlayedMs(document.match, period)).toBe(true);
         expect(new Set(playerIds).size).toBe(playerIds.length);
         expect(playerIds.length).toBeLessThanOrEqual(5);
@@ -155,7 +167,11 @@ it.each([
                 continue;
             }
             const remainingIndexes = [...choiceIndexes];
-            const thunk = createThunk(commandName, app.store.dispatch(readCurrentDocument(matchId)), (items) => items[remainingIndexes.pop() % items.length]);
+            const thunk = createThunk(
+                commandName,
+                app.store.dispatch(readCurrentDocument(matchId)),
+                (items) => items[remainingIndexes.pop() % items.length]
+            );
             if (thunk) {
                 app.store.dispatch(thunk);
             }
