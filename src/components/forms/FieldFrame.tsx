@@ -30,7 +30,7 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
     const { t } = useTranslation();
     const message = error?.message ? decodeFieldMessage(error.message) : null;
     return (
-        <View style={styles.field}>
+        <View testID="form-field" style={styles.field}>
             <AppText variant="label" tone="muted">
                 {label}
             </AppText>
