@@ -16,11 +16,7 @@ import { usePlayerCommands } from '../squad/usePlayerCommands';
 export function PlayerHeader({ squadDocument, player }: LoadedPlayer): ReactElement {
     const { t } = useTranslation();
     const [isMenuOpen, setIsMenuOpen] = useState(false);
-    const listCommands = usePlayerCommands(squadDocument, (change) => {
-        if (change === 'deleted') {
-            navigateBack();
-        }
-    });
+    const listCommands = usePlayerCommands(squadDocument, navigateBack);
     const commands = listCommands(player);
     const editAction: IconButtonProps = {
         icon: 'pencil-outline',

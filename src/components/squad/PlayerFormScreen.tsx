@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { createPlayerFormSchema, getPlayerFormInput } from '@/domain/forms/squadForms';
 import type { Player, SquadDocument } from '@/domain/schemas/squad';
 import { updatePlayer } from '@/domain/squad/roster';
-import { addPlayer, type PlayerDetails } from '@/domain/squad/squadDocument';
+import type { PlayerDetails } from '@/domain/squad/squadDocument';
 import { useGuardedForm } from '@/hooks/useGuardedForm';
 import { useOverlays } from '@/hooks/useOverlays';
 import { useAppDispatch } from '@/hooks/useStore';
-import { navigateBack, routes } from '@/navigation/routes';
+import { navigateBack } from '@/navigation/routes';
+import { addRosterPlayer, restorePlayer } from '@/state/squads/rosterThunks';
 import { updateSquad } from '@/state/squads/squadThunks';
 
 import { PlayerFields } from './PlayerFields';
-import { usePlayerCommands } from './usePlayerCommands';
 import { AppButton } from '../common/AppButton';
 import { Card } from '../common/Card';
 import { FormScreen } from '../forms/FormScreen';
@@ -32,12 +31,9 @@ export function PlayerFormScreen({ squadDocument, purpose, player }: PlayerFormS
     const dispatch = useAppDispatch();
     const { showSnackbar } = useOverlays();
     const { squad, players } = squadDocument;
-    const archived = purpose === 'edit' && player?.archived === true;
-    const otherPlayers = archived ? [] : players.filter(({ id }) => id !== player?.id);
-    const { form, submitForm, completeForm } = useGuardedForm(createPlayerFormSchema(otherPlayers), getPlayerFormInput(player));
-    const listCommands = usePlayerCommands(squadDocument, () =>
-        completeForm(() => router.dismissTo(routes.squad(squad.id, 'players')))
-    );
+    const canShareNumber = purpose === 'edit' && player?.archived === true;
+    const otherPlayers = canShareNumber ? [] : players.filter(({ id }) => id !== player?.id);
+    const { form, submitForm } = useGuardedForm(createPlayerFormSchema(otherPlayers), getPlayerFormInput(player));
     const { trigger: validateField } = form;
 
     useEffect(() => {
@@ -47,11 +43,13 @@ export function PlayerFormScreen({ squadDocument, purpose, player }: PlayerFormS
     }, [purpose, validateField]);
 
     function savePlayer(details: PlayerDetails): void {
-        dispatch(
-            updateSquad(squad.id, (document, context) =>
-                player ? updatePlayer(document, player.id, { ...details, archived }) : addPlayer(document, details, context)
-            )
-        );
+        if (!player) {
+            dispatch(addRosterPlayer(squad.id, details));
+        } else if (purpose === 'restore') {
+            dispatch(restorePlayer({ ...player, ...details }));
+        } else {
+            dispatch(updateSquad(squad.id, (document) => updatePlayer(document, player.id, details)));
+        }
     }
 
     function saveAndClose(details: PlayerDetails): void {
@@ -89,11 +87,6 @@ export function PlayerFormScreen({ squadDocument, purpose, player }: PlayerFormS
                     onPress={form.handleSubmit(saveAndReset)}
                 />
             )}
-            {purpose === 'edit' &&
-                player &&
-                listCommands(player).map(({ isDestructive, ...command }) => (
-                    <AppButton key={command.label} variant={isDestructive ? 'destructive' : 'secondary'} {...command} />
-                ))}
         </FormScreen>
     );
 }

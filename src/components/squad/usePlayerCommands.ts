@@ -2,29 +2,22 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { Player, SquadDocument } from '@/domain/schemas/squad';
-import { findNumberHolder, updatePlayer } from '@/domain/squad/roster';
+import { findNumberHolder } from '@/domain/squad/roster';
 import { useOverlays } from '@/hooks/useOverlays';
 import { useAppDispatch } from '@/hooks/useStore';
 import { routes } from '@/navigation/routes';
-import { archivePlayer, deletePlayer, type DeletionRefusal, findDeletionRefusal } from '@/state/squads/rosterThunks';
-import { updateSquad } from '@/state/squads/squadThunks';
+import { archivePlayer, deletePlayer, type DeletionRefusal, findDeletionRefusal, restorePlayer } from '@/state/squads/rosterThunks';
 
 import type { MenuItem } from '../common/MenuSheet';
 
-type RosterChange = 'archived' | 'restored' | 'deleted';
-
-/** Returns a function that lists Archive or Restore, and Delete, for a team's player. onRosterChange follows each change. */
-export function usePlayerCommands(
-    { squad, players }: SquadDocument,
-    onRosterChange?: (change: RosterChange) => void
-): (player: Player) => MenuItem[] {
+/** Returns a function that lists Archive or Restore, and Delete, for a team's player. onDeleted follows a deletion. */
+export function usePlayerCommands({ squad, players }: SquadDocument, onDeleted?: () => void): (player: Player) => MenuItem[] {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const { showDialog, showSnackbar, hideSnackbar } = useOverlays();
 
-    function reportChange(change: RosterChange, { name }: Player): void {
+    function reportChange(change: 'archived' | 'restored' | 'deleted', { name }: Player): void {
         showSnackbar({ message: t(`squad.roster.changes.${change}`, { name }) });
-        onRosterChange?.(change);
     }
 
     function requestArchive(player: Player): void {
@@ -39,7 +32,7 @@ export function usePlayerCommands(
         if (findNumberHolder(players, player.number)) {
             router.navigate(routes.restorePlayer(squad.id, player.id));
         } else {
-            dispatch(updateSquad(squad.id, (document) => updatePlayer(document, player.id, { archived: false })));
+            dispatch(restorePlayer(player));
             reportChange('restored', player);
         }
     }
@@ -59,7 +52,12 @@ export function usePlayerCommands(
 
     async function completeDeletion(player: Player): Promise<void> {
         const refusal = await dispatch(deletePlayer(player));
-        return refusal ? reportRefusal(refusal, player) : reportChange('deleted', player);
+        if (refusal) {
+            reportRefusal(refusal, player);
+            return;
+        }
+        reportChange('deleted', player);
+        onDeleted?.();
     }
 
     async function requestDeletion(player: Player): Promise<void> {

@@ -3,7 +3,7 @@ import { range } from 'd3-array';
 import type { OperationContext } from '../operationContext';
 import { SCHEMA_VERSION } from '../schemas/fields';
 import type { Appearance, Match, MatchDocument, MatchPeriod } from '../schemas/match';
-import type { Squad } from '../schemas/squad';
+import type { Player, Squad } from '../schemas/squad';
 import { MINUTE_MS } from '../time';
 
 export type MatchDetails = Pick<Match, 'seasonId' | 'opponent' | 'kickoff' | 'venue' | 'competition'>;
@@ -61,6 +61,11 @@ export function updateDraftMatch(
 ): MatchDocument {
     const match = { ...draft.match, ...details, periods: createPeriods(squad) };
     return { ...draft, match, appearances: createAppearances(match.id, appearances, context) };
+}
+
+export function addBenchAppearance(draft: MatchDocument, { id, number }: Player, context: OperationContext): MatchDocument {
+    const details = { playerId: id, number, starter: false, isGoalkeeper: false };
+    return { ...draft, appearances: [...draft.appearances, ...createAppearances(draft.match.id, [details], context)] };
 }
 
 /** Opens a draft for live logging, paused at 0:00. */

@@ -22,9 +22,16 @@ export function createSquadDocument(details: SquadDetails, context: OperationCon
     return { schemaVersion: SCHEMA_VERSION, squad, seasons: [season], players: [], improvementGoals: [], matches: [] };
 }
 
-export function addPlayer(document: SquadDocument, details: PlayerDetails, context: OperationContext): SquadDocument {
-    const player = { id: context.createId(), squadId: document.squad.id, ...details, archived: false };
+export function createPlayer(squadId: string, details: PlayerDetails, context: OperationContext): Player {
+    return { id: context.createId(), squadId, ...details, archived: false };
+}
+
+export function appendPlayer(document: SquadDocument, player: Player): SquadDocument {
     return { ...document, players: [...document.players, player] };
+}
+
+export function addPlayer(document: SquadDocument, details: PlayerDetails, context: OperationContext): SquadDocument {
+    return appendPlayer(document, createPlayer(document.squad.id, details, context));
 }
 
 export function getCurrentSeason({ seasons }: Pick<SquadDocument, 'seasons'>): Season {

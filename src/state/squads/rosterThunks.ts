@@ -1,7 +1,9 @@
 import { isInProgress } from '@/domain/match/matchTime';
+import { addBenchAppearance } from '@/domain/match/setup';
 import type { Match, MatchDocument } from '@/domain/schemas/match';
 import type { Player } from '@/domain/schemas/squad';
 import { hasAppearance, hasMatchHistory, removeAppearance, removePlayer, updatePlayer } from '@/domain/squad/roster';
+import { appendPlayer, createPlayer, type PlayerDetails } from '@/domain/squad/squadDocument';
 
 import { selectSquadDocument } from './squadSelectors';
 import { updateSquad } from './squadThunks';
@@ -15,14 +17,43 @@ function selectSquadMatches(state: RootState, { squadId }: Player): Match[] {
     return selectSquadDocument(state, squadId)?.matches ?? [];
 }
 
+function selectLoadedDocuments(state: RootState, player: Player): MatchDocument[] {
+    return selectSquadMatches(state, player).flatMap(({ id }) => selectMatchDocument(state, id) ?? []);
+}
+
 function selectLoadedAppearanceDocuments(state: RootState, player: Player): MatchDocument[] {
-    return selectSquadMatches(state, player)
-        .flatMap(({ id }) => selectMatchDocument(state, id) ?? [])
-        .filter((document) => hasAppearance(document, player.id));
+    return selectLoadedDocuments(state, player).filter((document) => hasAppearance(document, player.id));
 }
 
 function selectIsInUnfinishedMatch(state: RootState, player: Player): boolean {
     return selectLoadedAppearanceDocuments(state, player).some(({ match }) => isInProgress(match));
+}
+
+/** A player with no appearance in a draft is absent, so one who joins the roster later needs a bench appearance. */
+function addToDraftBenches(player: Player): AppThunk {
+    return (dispatch, getState, { createContext }) => {
+        for (const document of selectLoadedDocuments(getState(), player)) {
+            if (document.match.status === 'draft' && !hasAppearance(document, player.id)) {
+                dispatch(saveMatchDocument(addBenchAppearance(document, player, createContext())));
+            }
+        }
+    };
+}
+
+export function addRosterPlayer(squadId: string, details: PlayerDetails): AppThunk {
+    return (dispatch, _getState, { createContext }) => {
+        const player = createPlayer(squadId, details, createContext());
+        dispatch(updateSquad(squadId, (document) => appendPlayer(document, player)));
+        dispatch(addToDraftBenches(player));
+    };
+}
+
+/** Stores player as active. The caller ensures that player.number is free. */
+export function restorePlayer(player: Player): AppThunk {
+    return (dispatch) => {
+        dispatch(updateSquad(player.squadId, (document) => updatePlayer(document, player.id, { ...player, archived: false })));
+        dispatch(addToDraftBenches(player));
+    };
 }
 
 /** Returns false, and changes nothing, for a player in an unfinished match. */
