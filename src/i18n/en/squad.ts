@@ -77,6 +77,7 @@ export const squad = {
         record: { win: 'Won', draw: 'Drawn', loss: 'Lost' },
         draftStep: 'Tap to set up and start',
         resumeStep: '{{score}} · Tap to resume',
+        moved: 'Match moved to {{season}}',
         editOrMove: 'Edit or move to another season',
     },
     matchForm: {

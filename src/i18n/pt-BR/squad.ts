@@ -74,6 +74,7 @@ export const squad: Translation<typeof source> = {
         record: { win: 'Vitórias', draw: 'Empates', loss: 'Derrotas' },
         draftStep: 'Toque para iniciar',
         resumeStep: '{{score}} · Toque para retomar',
+        moved: 'Partida movida para {{season}}',
         editOrMove: 'Editar ou mudar de temporada',
     },
     matchForm: {

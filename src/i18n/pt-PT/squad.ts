@@ -48,6 +48,7 @@ export const squad: TranslationOverlay<typeof source> = {
         emptyPastMessage: 'Os novos jogos vão para a época atual. Ao editar um jogo, pode movê-lo para aqui.',
         open: 'Por jogar ou terminar',
         draftStep: 'Toque para começar',
+        moved: 'Jogo movido para {{season}}',
         editOrMove: 'Editar ou mudar de época',
     },
     matchForm: {
