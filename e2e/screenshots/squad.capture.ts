@@ -1,4 +1,7 @@
-import { createDraft } from '../../test/support/factories';
+import { addSeason } from '@/domain/season/seasons';
+import { updatePlayer } from '@/domain/squad/roster';
+
+import { createContext, createDraft } from '../../test/support/factories';
 import { buildMatch } from '../../test/support/matchBuilder';
 import { createSeededStorage } from '../../test/support/seededStorage';
 import { openApp, openAppWithStorage } from '../support/fixtures';
@@ -54,6 +57,20 @@ captureScreens('match setup', async (page, saveScreenshot) => {
     await saveScreenshot('match-form-lineup');
     await openApp(page, `/squad/${athlete.squad.id}/match/new`, sampleData);
     await saveScreenshot('match-form-athlete');
+});
+
+captureScreens('archived player', async (page, saveScreenshot) => {
+    const archivedTeam = updatePlayer(team, team.players[1].id, { archived: true, number: 7 });
+    await openApp(page, `/squad/${team.squad.id}?tab=players`, { ...sampleData, squads: [archivedTeam, athlete] });
+    await saveScreenshot('squad-players-archived', { isFullHeight: true });
+    await openApp(page, `/squad/${team.squad.id}/player/${team.players[1].id}/restore`, { squads: [archivedTeam] });
+    await saveScreenshot('player-form-restore');
+});
+
+captureScreens('match details', async (page, saveScreenshot) => {
+    const squads = [addSeason(team, '2027', createContext()), athlete];
+    await openApp(page, `/match/${team.matches[0].id}/edit`, { ...sampleData, squads });
+    await saveScreenshot('match-form-move');
 });
 
 captureScreens('crowded squad', async (page, saveScreenshot) => {

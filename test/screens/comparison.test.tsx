@@ -30,7 +30,9 @@ describe('the comparison', () => {
     it('marks fewer losses as better in the last two matches', async () => {
         await renderComparison();
 
-        expect(screen.getByTestId('comparison-losses')).toHaveAccessibleName('Losses · 2 against Rival 3, better · 5 against Rival 4');
+        expect(screen.getByTestId('comparison-losses')).toHaveAccessibleName(
+            'Losses · 2 against Rival 3, better · 5 against Rival 4'
+        );
     });
 
     it('compares a picked match', async () => {
@@ -38,7 +40,9 @@ describe('the comparison', () => {
 
         await selectChoice('Second match', /Rival 1/);
 
-        expect(screen.getByTestId('comparison-losses')).toHaveAccessibleName('Losses · 2 against Rival 3 · 1 against Rival 1, better');
+        expect(screen.getByTestId('comparison-losses')).toHaveAccessibleName(
+            'Losses · 2 against Rival 3 · 1 against Rival 1, better'
+        );
     });
 
     it('marks nothing against a match that the player did not play', async () => {
@@ -55,17 +59,25 @@ describe('the comparison', () => {
 
         await selectChoice('Who', '7 Bia');
 
-        expect(screen.getByTestId('comparison-losses')).toHaveAccessibleName('Losses · 1 against Rival 1, better · 2 against Rival 3');
+        expect(screen.getByTestId('comparison-losses')).toHaveAccessibleName(
+            'Losses · 1 against Rival 1, better · 2 against Rival 3'
+        );
     });
 
     it('judges unequal minutes by their rates per 40', async () => {
-        const shortMatch = buildWeeklyMatch(team, 1).logAction('goal', 7).setClock('10:00').substitutePlayers([7], [5]).finishMatch();
+        const shortMatch = buildWeeklyMatch(team, 1)
+            .logAction('goal', 7)
+            .setClock('10:00')
+            .substitutePlayers([7], [5])
+            .finishMatch();
         const fullMatch = buildWeeklyMatch(team, 2).logActions(2, 'goal', 7).finishMatch();
         await renderComparison([shortMatch.document, fullMatch.document], getPlayerId(7));
 
         await selectChoice('Show as', 'Per 40 min');
 
-        expect(screen.getByTestId('comparison-goals')).toHaveAccessibleName('Goals · 4.0 against Rival 1, better · 2.0 against Rival 2');
+        expect(screen.getByTestId('comparison-goals')).toHaveAccessibleName(
+            'Goals · 4.0 against Rival 1, better · 2.0 against Rival 2'
+        );
     });
 
     it('includes custom action types', async () => {
@@ -75,7 +87,12 @@ describe('the comparison', () => {
     });
 
     it('shows the heatmap of each match', async () => {
-        const matches = [0.1, 0.9].map((x, index) => buildWeeklyMatch(team, index + 1).logAction('recovery', 7, { x, y: 0.5 }).finishMatch().document);
+        const matches = [0.1, 0.9].map(
+            (x, index) =>
+                buildWeeklyMatch(team, index + 1)
+                    .logAction('recovery', 7, { x, y: 0.5 })
+                    .finishMatch().document
+        );
 
         await renderComparison(matches);
 

@@ -23,7 +23,9 @@ describe('the goal form', () => {
         await enterText('Target per match', ' 2,5 ');
         await pressButton('Save');
 
-        expect(readStoredGoals()).toMatchObject([{ playerId: null, metric: 'ballBalance', comparator: 'gte', target: 2.5, window: 3 }]);
+        expect(readStoredGoals()).toMatchObject([
+            { playerId: null, metric: 'ballBalance', comparator: 'gte', target: 2.5, window: 3 },
+        ]);
     });
 
     it('stores every field, with a percentage as a ratio', async () => {
@@ -36,7 +38,9 @@ describe('the goal form', () => {
         await pressButton('Increase: Matches to average');
         await pressButton('Save');
 
-        expect(readStoredGoals()).toMatchObject([{ playerId: 'player-7', metric: 'shotAccuracy', comparator: 'lte', target: 0.6, window: 4 }]);
+        expect(readStoredGoals()).toMatchObject([
+            { playerId: 'player-7', metric: 'shotAccuracy', comparator: 'lte', target: 0.6, window: 4 },
+        ]);
     });
 
     it.each([
@@ -129,8 +133,24 @@ describe('the goal form opened from a focus area', () => {
         expect(screen.getByText('Average of the last 2 matches: 4.5')).toBeOnTheScreen();
     });
 
+    it('returns to the feedback card once saved', async () => {
+        const [document] = buildBallBalanceSeason(team, [-4]);
+        const url = routes.contribution(document.match.id, getPlayerId(7));
+        const { getPathname } = await renderApp({ url, squads: [team], matches: [document] });
+
+        await pressButton(/^Set a goal/);
+        await enterText('Target per match', '3');
+        await pressButton('Save');
+
+        expect(screen.getByText('Goal saved: Losses ≤ 3')).toBeOnTheScreen();
+        expect(getPathname()).toBe(url);
+    });
+
     it('ignores an unknown player and metric', async () => {
-        await renderApp({ url: routes.newImprovementGoal(team.squad.id, { playerId: 'unknown', metric: 'unknown' }), squads: [team] });
+        await renderApp({
+            url: routes.newImprovementGoal(team.squad.id, { playerId: 'unknown', metric: 'unknown' }),
+            squads: [team],
+        });
 
         expect(screen.getByRole('button', { name: 'Who: Whole team' })).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Metric: Ball balance' })).toBeOnTheScreen();
@@ -139,7 +159,11 @@ describe('the goal form opened from a focus area', () => {
 
 describe('the list of goals', () => {
     it('shows a reached goal with its mean and a full bar', async () => {
-        await renderSquadTab('season', addDefaultGoal(team, { playerId: getPlayerId(7) }), buildBallBalanceSeason(team, [4, 'absent', 2, 3]));
+        await renderSquadTab(
+            'season',
+            addDefaultGoal(team, { playerId: getPlayerId(7) }),
+            buildBallBalanceSeason(team, [4, 'absent', 2, 3])
+        );
 
         expect(screen.getByTestId('improvement-goal')).toHaveTextContent(/Bia · last 3 matches · reached.*\+3\.0/);
         expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 100 });
@@ -173,7 +197,11 @@ describe('the list of goals', () => {
 
     it('shows a stored target with a decimal comma in Portuguese, and saves it unchanged', async () => {
         const squadDocument = addDefaultGoal(team, { metric: 'shotAccuracy', target: 0.575 });
-        const { storage } = await renderApp({ url: routes.squad(team.squad.id, 'season'), squads: [squadDocument], languageTags: ['pt-BR'] });
+        const { storage } = await renderApp({
+            url: routes.squad(team.squad.id, 'season'),
+            squads: [squadDocument],
+            languageTags: ['pt-BR'],
+        });
 
         await pressTestId('improvement-goal');
         expect(screen.getByLabelText('Valor (%)')).toHaveDisplayValue('57,5');

@@ -177,7 +177,9 @@ describe('a draft', () => {
         await enterText('Opponent', 'Vila Velha');
         await pressButton('Start');
 
-        expect(readStoredMatches(storage)).toMatchObject([{ match: { id: draft.match.id, opponent: 'Vila Velha', status: 'paused' } }]);
+        expect(readStoredMatches(storage)).toMatchObject([
+            { match: { id: draft.match.id, opponent: 'Vila Velha', status: 'paused' } },
+        ]);
         expect(getPathname()).toBe(`/match/${draft.match.id}/live`);
     });
 

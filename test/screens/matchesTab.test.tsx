@@ -61,7 +61,9 @@ describe('the Matches tab', () => {
 
     it('moves a match to another season and says where it went', async () => {
         const twoSeasonTeam = addSeason(team, '2027', createContext());
-        const { storage } = await renderSquadTab('matches', twoSeasonTeam, [buildWeeklyMatch(twoSeasonTeam, 1).finishMatch().document]);
+        const { storage } = await renderSquadTab('matches', twoSeasonTeam, [
+            buildWeeklyMatch(twoSeasonTeam, 1).finishMatch().document,
+        ]);
 
         await pressRowCommand('vs Rival 1', 'Edit or move to another season');
         await pressControl('radio', '2026');

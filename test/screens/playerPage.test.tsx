@@ -6,7 +6,11 @@ import { confirmDialog, enterText, pressButton, pressElement, renderApp } from '
 import { addDefaultGoal, buildWeeklyMatch } from '@test/support/seasonBuilder';
 import { renderSquadTab } from '@test/support/squadScreens';
 
-const team = addDefaultGoal(addDefaultGoal(createTeam({}, TEAM_ROSTER.slice(0, 7))), { playerId: getPlayerId(7), metric: 'goals', target: 1 });
+const team = addDefaultGoal(addDefaultGoal(createTeam({}, TEAM_ROSTER.slice(0, 7))), {
+    playerId: getPlayerId(7),
+    metric: 'goals',
+    target: 1,
+});
 const matches = [
     buildWeeklyMatch(team, 1).logActions(2, 'goal', 7, { x: 0.9, y: 0.5 }).logAction('save', 1, { x: 0.1, y: 0.5 }),
     buildWeeklyMatch(team, 2).logAction('goal', 7, { x: 0.5, y: 0.5 }).setClock('10:00').substitutePlayers([7], [5]),
@@ -46,7 +50,9 @@ describe('the page of a player', () => {
     it('maps the actions of that player over the season', async () => {
         await openPlayerPage('Bia');
 
-        expect(screen.getByLabelText('Heatmap of actions: 0 in the defensive third, 1 in the middle, 2 in attack')).toBeOnTheScreen();
+        expect(
+            screen.getByLabelText('Heatmap of actions: 0 in the defensive third, 1 in the middle, 2 in attack')
+        ).toBeOnTheScreen();
     });
 
     it('lists only the goals of that player', async () => {
@@ -58,7 +64,9 @@ describe('the page of a player', () => {
     it('lists the attended matches, newest first', async () => {
         await openPlayerPage('Bia');
 
-        expect(screen.getByTestId('player-matches')).toHaveTextContent(/Rival 4Stayed on the bench.*Rival 210 min · 1 goal.*Rival 140 min · 2 goals/);
+        expect(screen.getByTestId('player-matches')).toHaveTextContent(
+            /Rival 4Stayed on the bench.*Rival 210 min · 1 goal.*Rival 140 min · 2 goals/
+        );
         expect(listMatchRows()).toHaveLength(3);
     });
 

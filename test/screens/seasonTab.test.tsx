@@ -139,7 +139,11 @@ describe('the season chart', () => {
 
 describe('the Season tab in single mode', () => {
     const athlete = createAthlete();
-    const match = buildWeeklyMatch(athlete, 1).logActions(2, 'goal', 7).setClock('14:00').substitutePlayers([7], []).finishMatch().document;
+    const match = buildWeeklyMatch(athlete, 1)
+        .logActions(2, 'goal', 7)
+        .setClock('14:00')
+        .substitutePlayers([7], [])
+        .finishMatch().document;
 
     it('computes 2 goals in 14 minutes as 5.7 per 40', async () => {
         await renderSquadTab('season', athlete, [match]);

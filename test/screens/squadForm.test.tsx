@@ -20,7 +20,13 @@ describe('creating a squad', () => {
         await enterText('Team name', '  São João  A/B & <C> ');
         await pressButton('Save');
 
-        expect(readStoredSquads(storage)[0].squad).toMatchObject({ name: 'São João A/B & <C>', mode: 'team', ageGroup: null, periodCount: 2, periodMinutes: 20 });
+        expect(readStoredSquads(storage)[0].squad).toMatchObject({
+            name: 'São João A/B & <C>',
+            mode: 'team',
+            ageGroup: null,
+            periodCount: 2,
+            periodMinutes: 20,
+        });
         expect(screen.getByText('No players yet')).toBeOnTheScreen();
     });
 

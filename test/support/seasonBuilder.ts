@@ -28,7 +28,11 @@ export function buildBallBalanceSeason(squadDocument: SquadDocument, ballBalance
 }
 
 export function createSeasonMatches(documents: MatchDocument[]) {
-    return documents.map((document) => ({ match: document.match, events: document.events, stats: computeMatchStats(document, []) }));
+    return documents.map((document) => ({
+        match: document.match,
+        events: document.events,
+        stats: computeMatchStats(document, []),
+    }));
 }
 
 /** Defaults to the squad's ball balance ≥ 3 over 3 matches. */

@@ -62,7 +62,8 @@ function LoadedComparison({ squadDocument, matches, initialPlayerId }: Compariso
     const { formatDate } = useFormatters();
     const [playerId, setPlayerId] = useState(findSubjectId(squadDocument, initialPlayerId));
     const [basis, setBasis] = useState<ValueBasis>('total');
-    const [matchIds, setMatchIds] = useState(() => getDefaultComparison(matches, playerId).map(({ match }) => match.id));
+    const [pickedMatchIds, setPickedMatchIds] = useState<string[] | null>(null);
+    const matchIds = pickedMatchIds ?? getDefaultComparison(matches, playerId).map(({ match }) => match.id);
     const comparedMatches = matchIds.flatMap((matchId) => matches.filter(({ match }) => match.id === matchId));
     const comparedTotals = comparedMatches.map((seasonMatch) => findPlayedTotals(seasonMatch, playerId));
     const heatmapSources = comparedMatches.map(({ match, events }) => ({
@@ -81,7 +82,7 @@ function LoadedComparison({ squadDocument, matches, initialPlayerId }: Compariso
                         match={match}
                         hasPlayed={comparedTotals[index] !== null}
                         matches={matches}
-                        onChange={(matchId) => setMatchIds(replaceComparedMatch(matchIds, index, matchId))}
+                        onChange={(matchId) => setPickedMatchIds(replaceComparedMatch(matchIds, index, matchId))}
                     />
                 ))}
             </View>

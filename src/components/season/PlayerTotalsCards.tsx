@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { listPlayerHeadlineMetricIds } from '@/domain/report/reportMetrics';
 import { computeSeasonAverage } from '@/domain/season/seasonMatches';
 import { hasRate, type Metric } from '@/domain/stats/metrics';
 import { type StatTotals, sumTotals } from '@/domain/stats/totals';
@@ -14,8 +15,6 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { MetricRow } from '../common/KpiRow';
 
-const OUTFIELD_METRIC_IDS = ['goals', 'assists', 'shotAccuracy', 'ballBalance'];
-const GOALKEEPER_METRIC_IDS = ['saves', 'goalsConceded', 'assists', 'plusMinus'];
 const COLUMNS = ['total', 'perMatch', 'per40'] as const;
 
 interface PlayerTotalsProps {
@@ -30,11 +29,7 @@ export function PlayerSummaryCard({ matchTotals, isGoalkeeper }: PlayerTotalsPro
     const aside = joinDetails([t('common.counts.matches', { count: matchTotals.length }), formatMinutes(totals.playingTimeMs)]);
     return (
         <Card title={t('squad.tabs.season')} aside={aside}>
-            <MetricRow
-                metricIds={isGoalkeeper ? GOALKEEPER_METRIC_IDS : OUTFIELD_METRIC_IDS}
-                totals={totals}
-                testIDPrefix="season-kpi"
-            />
+            <MetricRow metricIds={listPlayerHeadlineMetricIds({ isGoalkeeper })} totals={totals} testIDPrefix="season-kpi" />
         </Card>
     );
 }

@@ -2,12 +2,13 @@ import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MatchEvent } from '@/domain/schemas/match';
-import { buildHeatmap, filterEvents, type HeatmapView } from '@/domain/stats/heatmap';
+import { buildHeatmap, filterEvents, type HeatmapView, MIN_EFFECTIVENESS_EVENT_COUNT } from '@/domain/stats/heatmap';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCustomActionTypes } from '@/state/settings/settingsSlice';
 
 import { SegmentedControl } from '../common/SegmentedControl';
 import { HeatmapCard } from '../court/HeatmapCard';
+import { Footnote } from '../report/Footnote';
 
 const VIEWS: HeatmapView[] = ['all', 'effective'];
 
@@ -37,13 +38,16 @@ const SourceHeatmap = memo(function SourceHeatmap({
 export function SeasonHeatmaps({ sources, playerId }: SeasonHeatmapsProps): ReactElement {
     const { t } = useTranslation();
     const [view, setView] = useState<HeatmapView>('all');
-    const choices = VIEWS.map((value) => ({ value, label: t(`season.heatmap.views.${value}`) }));
+    const choices = VIEWS.map((value) => ({ value, label: t(`report.heatmap.views.${value}`) }));
     return (
         <>
-            <SegmentedControl label={t('season.heatmap.label')} choices={choices} value={view} onChange={setView} />
+            <SegmentedControl label={t('report.heatmap.view')} choices={choices} value={view} onChange={setView} />
             {sources.map((source, index) => (
                 <SourceHeatmap key={index} {...source} playerId={playerId} view={view} />
             ))}
+            {view === 'effective' && (
+                <Footnote text={t('report.heatmap.effectiveHint', { count: MIN_EFFECTIVENESS_EVENT_COUNT })} />
+            )}
         </>
     );
 }

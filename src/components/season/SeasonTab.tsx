@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SquadDocument } from '@/domain/schemas/squad';
+import type { Season, SquadDocument } from '@/domain/schemas/squad';
 import { COMPARED_MATCH_COUNT } from '@/domain/season/comparison';
 import { listGoals } from '@/domain/season/improvementGoals';
 import { findSubjectId } from '@/domain/season/subject';
 import { DEFAULT_TREND_QUERY } from '@/domain/season/trend';
+import { listFinishedMatches } from '@/domain/squad/squadDocument';
 import { routes } from '@/navigation/routes';
 
 import { GoalsCard } from './GoalsCard';
@@ -19,7 +20,7 @@ import { Icon } from '../common/Icon';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 
-export function SeasonTab({ squadDocument }: { squadDocument: SquadDocument }): ReactElement {
+export function SeasonTab({ squadDocument, season }: { squadDocument: SquadDocument; season: Season }): ReactElement {
     const { t } = useTranslation();
     const [pickedQuery, setPickedQuery] = useState(DEFAULT_TREND_QUERY);
     const query = { ...pickedQuery, playerId: findSubjectId(squadDocument, pickedQuery.playerId) };
@@ -36,9 +37,8 @@ export function SeasonTab({ squadDocument }: { squadDocument: SquadDocument }): 
         const matchCount = loadedSeason.matches.length;
         return (
             <>
-                {matchCount === 0 ? (
-                    <NoMatchesCard />
-                ) : (
+                {listFinishedMatches(squadDocument, season.id).length === 0 && <NoMatchesCard />}
+                {matchCount > 0 && (
                     <TrendSection {...loadedSeason} query={query} leadingChip={subjectChip} onQueryChange={setPickedQuery} />
                 )}
                 {matchCount >= COMPARED_MATCH_COUNT && (

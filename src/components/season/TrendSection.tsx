@@ -5,11 +5,11 @@ import { isRate } from '@/domain/season/seasonMatches';
 import { buildTrend, type TrendQuery } from '@/domain/season/trend';
 import { getMetric, hasRate } from '@/domain/stats/metrics';
 
+import { ChipScroller } from './ChipScroller';
 import { BasisChip, MetricChip } from './SeasonChips';
 import type { LoadedSeason } from './SeasonLoader';
 import { NoMinutesCard } from './SeasonStatusCards';
 import { TrendCard } from './TrendCard';
-import { FilterChipRow } from '../common/FilterChip';
 
 interface TrendSectionProps extends LoadedSeason {
     query: TrendQuery;
@@ -22,19 +22,19 @@ interface TrendSectionProps extends LoadedSeason {
 export function TrendSection({ squadDocument, matches, query, leadingChip, onQueryChange }: TrendSectionProps): ReactElement {
     const { playerId, metricId, basis } = query;
     const trend = buildTrend(matches, query);
-    // A target is per match, so it has no place on an axis of rates.
+    // A target is per match, so it is not comparable with a rate.
     const goals = isRate(metricId, basis)
         ? []
         : listGoals(squadDocument).filter((goal) => goal.playerId === playerId && goal.metric === metricId);
     return (
         <>
-            <FilterChipRow>
+            <ChipScroller>
                 {leadingChip}
                 <MetricChip value={metricId} onChange={(value) => onQueryChange({ ...query, metricId: value })} />
                 {hasRate(getMetric(metricId)) && (
                     <BasisChip value={basis} onChange={(value) => onQueryChange({ ...query, basis: value })} />
                 )}
-            </FilterChipRow>
+            </ChipScroller>
             {trend.points.some((point) => point.hasPlayed) ? (
                 <TrendCard key={playerId} query={query} trend={trend} goals={goals} />
             ) : (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatParticipant, getShortName } from '@/domain/match/participants';
 import type { Player } from '@/domain/schemas/squad';
 import { listActivePlayers, listArchivedPlayers } from '@/domain/squad/roster';
 import { listMetrics } from '@/domain/stats/metrics';
@@ -13,10 +14,14 @@ import type { Choice } from '../common/choice';
 /** Lists the whole team (null), the active players, then the archived ones. */
 export function useSubjectChoices(players: readonly Player[]): Choice<string | null>[] {
     const { t } = useTranslation();
+    const names = players.map(({ name }) => name);
     const playerChoices = [...listActivePlayers(players), ...listArchivedPlayers(players)].map(
         ({ id, number, name, archived }) => ({
             value: id,
-            label: joinDetails([number === null ? name : `${number} ${name}`, archived && t('season.archived')]),
+            label: joinDetails([
+                formatParticipant({ number, shortName: getShortName(name, names) }),
+                archived && t('season.archived'),
+            ]),
             testID: `subject-${number}`,
         })
     );

@@ -73,7 +73,7 @@ export function SquadScreen({ squadDocument }: { squadDocument: SquadDocument })
         <Screen header={header} floatingAction={floatingActions[tab]} scrollKey={`${tab}/${season.id}`}>
             {tab === 'players' && <PlayersTab squadDocument={squadDocument} />}
             {tab === 'matches' && <MatchesTab squadDocument={squadDocument} season={season} />}
-            {tab === 'season' && <SeasonTab squadDocument={squadDocument} />}
+            {tab === 'season' && <SeasonTab squadDocument={squadDocument} season={season} />}
         </Screen>
     );
 }

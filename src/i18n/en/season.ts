@@ -80,7 +80,6 @@ export const season = {
         emptyMessage: 'Finish two matches in this season to see them side by side.',
         openMatches: 'Go to Matches',
     },
-    heatmap: { label: 'Heatmap', views: { all: 'All actions', effective: 'Effective' } },
     player: {
         emptyTitle: 'No minutes this season',
         emptyMessage: 'The numbers appear after this player’s first finished match.',

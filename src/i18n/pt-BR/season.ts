@@ -83,7 +83,6 @@ export const season: Translation<typeof source> = {
         emptyMessage: 'Encerre duas partidas nesta temporada para vê-las lado a lado.',
         openMatches: 'Ir para Partidas',
     },
-    heatmap: { label: 'Mapa de calor', views: { all: 'Todas as ações', effective: 'Eficazes' } },
     player: {
         emptyTitle: 'Sem minutos nesta temporada',
         emptyMessage: 'Os números aparecem depois da primeira partida encerrada em que jogar.',

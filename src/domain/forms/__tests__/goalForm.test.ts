@@ -29,9 +29,12 @@ describe('the target of a goal', () => {
         expect(parseTarget(metricId, text).data.target).toBe(expected);
     });
 
-    it.each(['', ' ', '−', ',', 'three', '1e2', '0x10', '1,2,3', '1 2', '1.000', '--2', '60%'])('rejects "%s" for a count', (text) => {
-        expect(getTargetMessage('ballBalance', text).key).toBe('season.goalForm.targetInvalid');
-    });
+    it.each(['', ' ', '−', ',', 'three', '1e2', '0x10', '1,2,3', '1 2', '1.000', '--2', '60%'])(
+        'rejects "%s" for a count',
+        (text) => {
+            expect(getTargetMessage('ballBalance', text).key).toBe('season.goalForm.targetInvalid');
+        }
+    );
 
     it.each([
         ['goals', '-1', { min: 0, max: 999 }],

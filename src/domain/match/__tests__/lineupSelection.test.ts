@@ -27,7 +27,9 @@ describe('lineup roles', () => {
     it('gives an absent player no appearance', () => {
         const selection = setLineupRole(createSelection([7]), getPlayerId(7), 'absent');
 
-        expect(listAppearanceDetails(selection, 'team', players).map(({ number }) => number)).toEqual([1, 4, 10, 9, 5, 8, 11, 6, 12]);
+        expect(listAppearanceDetails(selection, 'team', players).map(({ number }) => number)).toEqual([
+            1, 4, 10, 9, 5, 8, 11, 6, 12,
+        ]);
     });
 
     it('drops a starter who has left the roster from a restored selection', () => {

@@ -1,5 +1,11 @@
 import { createAthlete, createTeam, getPlayerId } from '@test/support/factories';
-import { addDefaultGoal, buildBallBalanceSeason, buildWeeklyMatch, createGoalDetails, createSeasonMatches } from '@test/support/seasonBuilder';
+import {
+    addDefaultGoal,
+    buildBallBalanceSeason,
+    buildWeeklyMatch,
+    createGoalDetails,
+    createSeasonMatches,
+} from '@test/support/seasonBuilder';
 
 import { computeGoalProgress, type GoalDetails, listGoals } from '../improvementGoals';
 
@@ -38,11 +44,24 @@ describe('computeGoalProgress', () => {
     });
 
     it('leaves an undefined ratio out of the mean', () => {
-        expect(computeAccuracyProgress([[1, 1], [0, 0], [1, 0]], 0.9).mean).toBe(0.75);
+        expect(
+            computeAccuracyProgress(
+                [
+                    [1, 1],
+                    [0, 0],
+                    [1, 0],
+                ],
+                0.9
+            ).mean
+        ).toBe(0.75);
     });
 
     it('has no mean when every ratio is undefined', () => {
-        expect(computeAccuracyProgress(Array(3).fill([0, 0]), 0.5)).toMatchObject({ status: 'inProgress', mean: null, fraction: 0 });
+        expect(computeAccuracyProgress(Array(3).fill([0, 0]), 0.5)).toMatchObject({
+            status: 'inProgress',
+            mean: null,
+            fraction: 0,
+        });
     });
 
     it('compares unrounded values: two shots of three miss a target of 67%', () => {

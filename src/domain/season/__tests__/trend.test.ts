@@ -13,7 +13,11 @@ const scoringSeason = [
 ];
 
 function buildPlayerTrend(documents: MatchDocument[], query: Partial<TrendQuery> = {}) {
-    const { points, average } = buildTrend(createSeasonMatches(documents), { ...DEFAULT_TREND_QUERY, playerId: getPlayerId(7), ...query });
+    const { points, average } = buildTrend(createSeasonMatches(documents), {
+        ...DEFAULT_TREND_QUERY,
+        playerId: getPlayerId(7),
+        ...query,
+    });
     return { values: points.map(({ value }) => value), average };
 }
 
@@ -23,11 +27,17 @@ describe('buildTrend', () => {
     });
 
     it('leaves a gap where the player did not play', () => {
-        expect(buildPlayerTrend(buildBallBalanceSeason(team, [4, 'absent', 'bench', -1]))).toEqual({ values: [4, null, null, -1], average: 1.5 });
+        expect(buildPlayerTrend(buildBallBalanceSeason(team, [4, 'absent', 'bench', -1]))).toEqual({
+            values: [4, null, null, -1],
+            average: 1.5,
+        });
     });
 
     it('leaves a gap for an undefined ratio', () => {
-        expect(buildPlayerTrend(buildBallBalanceSeason(team, [1]), { metricId: 'conversion' })).toEqual({ values: [null], average: null });
+        expect(buildPlayerTrend(buildBallBalanceSeason(team, [1]), { metricId: 'conversion' })).toEqual({
+            values: [null],
+            average: null,
+        });
     });
 
     it('computes rates from the minutes of the player', () => {

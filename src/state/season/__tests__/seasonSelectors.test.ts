@@ -50,7 +50,11 @@ describe('opening a season', () => {
     });
 
     it('leaves out drafts and unfinished matches', async () => {
-        const { listOpponents, loadMatches } = await launchSeason([seasonDocuments[0], createDraft(team), buildWeeklyMatch(team, 4).document]);
+        const { listOpponents, loadMatches } = await launchSeason([
+            seasonDocuments[0],
+            createDraft(team),
+            buildWeeklyMatch(team, 4).document,
+        ]);
 
         await loadMatches();
 
