@@ -10,22 +10,28 @@ export interface WriteQueue {
     flush: () => Promise<boolean>;
 }
 
-type StorageOperation = () => Promise<void>;
+type StorageOperation = { type: 'write'; document: unknown } | { type: 'removal' };
 
 /** Runs operations one at a time, in order. onFlushEnd receives the result of each flush. */
 export function createWriteQueue(storage: KeyValueStorage, onFlushEnd: (isSaved: boolean) => void): WriteQueue {
     let pendingOperations = new Map<string, StorageOperation>();
     let activeFlush: Promise<boolean> | null = null;
 
+    /** Puts a failed operation back at the front. A newer write of key takes that position; a newer removal keeps its own. */
+    function requeueOperation(key: string, operation: StorageOperation): void {
+        if (pendingOperations.get(key)?.type !== 'removal') {
+            pendingOperations = new Map([[key, operation], ...pendingOperations]);
+        }
+    }
+
     async function runPendingOperations(): Promise<boolean> {
         let isSaved = true;
-        for (const [key, runOperation] of pendingOperations) {
+        for (const [key, operation] of pendingOperations) {
             pendingOperations.delete(key);
             try {
-                await runOperation();
+                await (operation.type === 'write' ? writeDocument(storage, key, operation.document) : storage.multiRemove([key]));
             } catch {
-                // Back to the front. A newer operation for key overrides this one.
-                pendingOperations = new Map([[key, runOperation], ...pendingOperations]);
+                requeueOperation(key, operation);
                 isSaved = false;
                 break;
             }
@@ -44,12 +50,12 @@ export function createWriteQueue(storage: KeyValueStorage, onFlushEnd: (isSaved:
     return {
         flush,
         enqueueWrite(key, document) {
-            pendingOperations.set(key, () => writeDocument(storage, key, document));
+            pendingOperations.set(key, { type: 'write', document });
             void flush();
         },
         enqueueRemoval(key) {
             pendingOperations.delete(key);
-            pendingOperations.set(key, () => storage.multiRemove([key]));
+            pendingOperations.set(key, { type: 'removal' });
             void flush();
         },
     };
