@@ -1,18 +1,12 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
-import { SCHEMA_VERSION } from '@/domain/schemas/fields';
+import { hasNewerSchemaVersion } from '@/domain/schemas/fields';
 
 import { REVISION_KEY } from './keys';
 import type { KeyValueStorage } from './keyValueStorage';
 
 export type ReadFailure = 'missing' | 'readError' | 'invalid' | 'newerVersion';
 export type ReadResult<Document> = { document: Document; failure: null } | { document: null; failure: ReadFailure };
-
-const newerVersionSchema = z.object({ schemaVersion: z.number().gt(SCHEMA_VERSION) });
-
-export function hasNewerSchemaVersion(value: unknown): boolean {
-    return newerVersionSchema.safeParse(value).success;
-}
 
 function parseDocument<Document>(text: string, schema: z.ZodType<Document>): ReadResult<Document> {
     let value: unknown;

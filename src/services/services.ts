@@ -16,6 +16,7 @@ export interface SharedFile {
 
 export interface PickedFile {
     sizeBytes: number;
+    /** Call at most once. */
     readBytes: () => Promise<Uint8Array>;
 }
 

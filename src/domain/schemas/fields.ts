@@ -39,3 +39,9 @@ export const shirtNumberSchema = createIntegerSchema(LIMITS.shirtNumber).nullabl
 export const squadModeSchema = z.enum(['team', 'single']);
 
 export type SquadMode = z.infer<typeof squadModeSchema>;
+
+const newerVersionSchema = z.object({ schemaVersion: z.number().gt(SCHEMA_VERSION) });
+
+export function hasNewerSchemaVersion(value: unknown): boolean {
+    return newerVersionSchema.safeParse(value).success;
+}

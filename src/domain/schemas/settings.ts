@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { CUSTOM_ACTION_ID_PREFIX } from '../actionTypes';
-import { createTextSchema, dateTimeSchema, LIMITS, SCHEMA_VERSION, schemaVersionSchema } from './fields';
+import { createTextSchema, dateTimeSchema, idSchema, LIMITS, SCHEMA_VERSION, schemaVersionSchema } from './fields';
 
 const customActionTypeSchema = z.object({
     id: z.string().startsWith(CUSTOM_ACTION_ID_PREFIX),
@@ -18,8 +18,8 @@ export const settingsSchema = z.object({
     isHapticsEnabled: z.boolean(),
     customActionTypes: z.array(customActionTypeSchema).max(LIMITS.customActionTypeCount.max),
     lastExportAt: dateTimeSchema.nullable(),
-    /** Matches finished since lastExportAt. */
-    unexportedMatchIds: z.array(z.string()),
+    /** The matches that were finished in the export of lastExportAt. */
+    exportedMatchIds: z.array(idSchema),
 });
 
 export type CustomActionType = z.infer<typeof customActionTypeSchema>;
@@ -32,5 +32,5 @@ export const DEFAULT_SETTINGS: Settings = {
     isHapticsEnabled: true,
     customActionTypes: [],
     lastExportAt: null,
-    unexportedMatchIds: [],
+    exportedMatchIds: [],
 };

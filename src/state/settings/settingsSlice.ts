@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ReadFailure, ReadResult } from '@/db/documents';
+import { LIMITS } from '@/domain/schemas/fields';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/schemas/settings';
 
 interface SettingsState {
@@ -26,8 +27,11 @@ export const settingsSlice = createSlice({
         selectSettings: (state) => state.document,
         selectSettingsFailure: (state) => state.failure,
         selectCustomActionTypes: (state) => state.document.customActionTypes,
+        selectCanAddCustomActionType: ({ document, failure }) =>
+            failure === null && document.customActionTypes.length < LIMITS.customActionTypeCount.max,
     },
 });
 
 export const { settingsRead, settingsUpdated } = settingsSlice.actions;
-export const { selectSettings, selectSettingsFailure, selectCustomActionTypes } = settingsSlice.selectors;
+export const { selectSettings, selectSettingsFailure, selectCustomActionTypes, selectCanAddCustomActionType } =
+    settingsSlice.selectors;
