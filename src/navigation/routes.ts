@@ -9,6 +9,9 @@ export type SquadTab = 'players' | 'matches' | 'season';
 export const routes = {
     home: '/',
     settings: '/settings',
+    customActions: '/settings/actions',
+    newCustomAction: '/settings/actions/new',
+    editCustomAction: (actionTypeId: string): string => `/settings/actions/${encodeURIComponent(actionTypeId)}`,
     newSquad: (mode: SquadMode): string => `/squad/new?mode=${mode}`,
     squad: (squadId: string, tab: SquadTab): string => `/squad/${squadId}?tab=${tab}`,
     editSquad: (squadId: string): string => `/squad/${squadId}/edit`,

@@ -17,6 +17,7 @@ import { SectionHeading } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { MenuSheet } from '../common/MenuSheet';
 import { type FloatingAction, Screen } from '../common/Screen';
+import { BackupReminder } from '../settings/BackupReminder';
 
 export function HomeScreen(): ReactElement {
     const { t } = useTranslation();
@@ -61,6 +62,7 @@ export function HomeScreen(): ReactElement {
             {squadDocuments.map((squadDocument) => (
                 <SquadCard key={squadDocument.squad.id} squadDocument={squadDocument} />
             ))}
+            <BackupReminder />
             {isAddMenuOpen && (
                 <MenuSheet title={t('squad.home.addSquad')} items={addItems} onClose={() => setIsAddMenuOpen(false)} />
             )}

@@ -2,18 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectSettingsFailure } from '@/state/settings/settingsSlice';
 import { selectUnreadableSquads } from '@/state/squads/squadSelectors';
 import { retryUnreadableDocuments } from '@/state/storage/storageThunks';
 
 import { Notice } from '../common/Notice';
+import { UnreadableSettingsNotice } from '../settings/UnreadableSettingsNotice';
 
 /** One notice for each squad that could not be read, and one for unreadable settings. */
 export function UnreadableDataNotices(): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const unreadableSquads = useAppSelector(selectUnreadableSquads);
-    const settingsFailure = useAppSelector(selectSettingsFailure);
     const actions = [{ label: t('common.retry'), onPress: () => dispatch(retryUnreadableDocuments()) }];
     return (
         <>
@@ -25,13 +24,7 @@ export function UnreadableDataNotices(): ReactElement {
                     actions={actions}
                 />
             ))}
-            {settingsFailure && (
-                <Notice
-                    title={t('squad.home.unreadableSettings')}
-                    message={t(`common.storage.failures.${settingsFailure}`)}
-                    actions={actions}
-                />
-            )}
+            <UnreadableSettingsNotice />
         </>
     );
 }

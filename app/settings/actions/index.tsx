@@ -1,0 +1,1 @@
+export { CustomActionsScreen as default } from '@/components/settings/CustomActionsScreen';
