@@ -23,5 +23,6 @@ export default defineConfig({
     projects: [
         { name: 'tests', testMatch: '*.spec.ts' },
         { name: 'screenshots', testMatch: '*.capture.ts', fullyParallel: true },
+        { name: 'icons', testMatch: 'icons.render.ts' },
     ],
 });
