@@ -11,7 +11,7 @@ import { LiveTouchable, type LiveTouchableProps } from './LiveTouchable';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
-const NARROW_LAYOUT_WIDTH = 740;
+const NARROW_LAYOUT_WIDTH = 720;
 
 export interface LiveButtonProps extends Omit<LiveTouchableProps, 'children'> {
     label: string;
@@ -38,9 +38,8 @@ export function LiveButton({
     const { isTablet, width } = useLiveLayout();
     const backgroundColor = isHighlighted ? colors.accent : (fill ?? colors.control);
     const contentTone = isHighlighted ? 'onAccent' : (tone ?? (fill ? 'onColor' : 'text'));
-    const phoneVariant = layout === 'cell' && width < NARROW_LAYOUT_WIDTH ? 'labelSmall' : 'label';
-    // A single word shrinks to fit rather than break across lines.
-    const lineCount = /[ -]/.test(label) ? 2 : 1;
+    const isNarrowCell = layout === 'cell' && width < NARROW_LAYOUT_WIDTH;
+    const phoneVariant = isNarrowCell ? 'labelSmall' : 'label';
     return (
         <LiveTouchable aria-label={label} style={[styles[layout], { backgroundColor }, style]} {...touchableProps}>
             {icon && <Icon name={icon} size={isTablet ? 30 : 22} tone={contentTone} />}
@@ -48,8 +47,8 @@ export function LiveButton({
                 <AppText
                     variant={isTablet ? 'title' : phoneVariant}
                     tone={contentTone}
-                    numberOfLines={lineCount}
-                    adjustsFontSizeToFit={lineCount === 1}
+                    numberOfLines={2}
+                    allowFontScaling={!isNarrowCell}
                     style={styles.label}
                 >
                     {label}

@@ -9,6 +9,7 @@ import { liveColors } from '@/styles/colors';
 import { liveTheme } from '@/styles/theme';
 
 import { LiveBoard } from './board/LiveBoard';
+import { CoveredView } from './CoveredView';
 import { LIVE_GAP, useLiveLayout } from './liveLayout';
 import { LiveMatchProvider } from './LiveMatchContext';
 import { PanelContent } from './panels/PanelContent';
@@ -37,7 +38,7 @@ export const LiveScreen = memo(function LiveScreen({ matchId }: { matchId: strin
     );
 });
 
-/** Shows the open panel in place of children, which stay mounted. Android's back button closes the panel first. */
+/** Covers children with the open panel. Android's back button closes the panel first. */
 function PanelHost({ children }: { children: ReactNode }): ReactElement {
     const dispatch = useAppDispatch();
     const panel = useAppSelector(selectPanel);
@@ -54,16 +55,9 @@ function PanelHost({ children }: { children: ReactNode }): ReactElement {
         return () => subscription.remove();
     }, [canClose, dispatch]);
 
-    return (
-        <>
-            <View style={panel ? styles.hiddenBoard : styles.board}>{children}</View>
-            {panel && <PanelContent panel={panel} />}
-        </>
-    );
+    return <CoveredView cover={panel && <PanelContent panel={panel} />}>{children}</CoveredView>;
 }
 
 const styles = StyleSheet.create({
     screen: { flex: 1, gap: LIVE_GAP, backgroundColor: liveColors.background },
-    board: { flex: 1 },
-    hiddenBoard: { display: 'none' },
 });

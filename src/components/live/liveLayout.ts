@@ -9,7 +9,11 @@ export const LIVE_GAP = 6;
 /** Three rows of answers. */
 const MIN_PROMPT_HEIGHT = 148;
 
-const PHONE_SIZES = { buttonHeight: 44, railWidth: 84, minFeedWidth: 172, stripHeight: 92, gridHeight: 102, kpiRowHeight: 0 };
+/** The longest label, "Recuperação", needs 78 points in each of the four columns. */
+const MIN_GRID_WIDTH = 324;
+const GRID_WIDTH_RATIO = 0.54;
+
+const PHONE_SIZES = { buttonHeight: 44, railWidth: 88, minFeedWidth: 172, stripHeight: 92, gridHeight: 102, kpiRowHeight: 0 };
 const TABLET_SIZES = {
     buttonHeight: 72,
     railWidth: 128,
@@ -26,6 +30,8 @@ export interface LiveLayout {
     /** The width inside padding. */
     width: number;
     courtWidth: number;
+    /** The width of the action grid in landscape, where it shares a row with the strip. */
+    gridWidth: number;
     sizes: typeof PHONE_SIZES;
 }
 
@@ -47,7 +53,8 @@ export function computeLiveLayout(window: { width: number; height: number }, ins
         : sizes.buttonHeight + sizes.kpiRowHeight + sizes.gridHeight + 2 * LIVE_GAP;
     const maxCourtHeight = window.height - padding.top - padding.bottom - reservedHeight;
     const courtWidth = Math.floor(Math.min(width - reservedWidth, maxCourtHeight * COURT_ASPECT_RATIO));
-    return { isPortrait, isTablet, padding, width, courtWidth, sizes };
+    const gridWidth = Math.max(MIN_GRID_WIDTH, Math.round(width * GRID_WIDTH_RATIO));
+    return { isPortrait, isTablet, padding, width, courtWidth, gridWidth, sizes };
 }
 
 export function useLiveLayout(): LiveLayout {

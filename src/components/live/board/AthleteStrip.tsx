@@ -45,7 +45,7 @@ function AthleteCard(): ReactElement {
     const lines = athlete.position === 'goalkeeper' ? GOALKEEPER_LINES : OUTFIELD_LINES;
     return (
         <View accessible testID={`player-${athlete.number}`} style={styles.card}>
-            <AppText variant={isTablet ? 'hero' : 'display'} tone="accent" allowFontScaling={false}>
+            <AppText variant={isTablet ? 'hero' : 'display'} tone="accent" allowFontScaling={false} style={styles.shirtNumber}>
                 {getShirtLabel(athlete)}
             </AppText>
             <View style={styles.numbers}>
@@ -103,13 +103,11 @@ const styles = StyleSheet.create({
         flex: 1,
         flexDirection: 'row',
         alignItems: 'center',
-        justifyContent: 'space-evenly',
-        gap: spacing.xs,
-        paddingHorizontal: spacing.xs,
         borderRadius: radius.control,
         backgroundColor: liveColors.control,
     },
-    numbers: { flexShrink: 1, minWidth: '65%' },
+    shirtNumber: { flex: 1, textAlign: 'center' },
+    numbers: { flex: 3 },
     switch: { borderWidth: 2, borderColor: liveColors.control, backgroundColor: liveColors.control },
     activeSwitch: { borderColor: liveColors.accent },
 });

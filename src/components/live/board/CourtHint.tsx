@@ -15,7 +15,7 @@ import {
 import { noticeChanged, selectNotice, selectPanel, selectPrompt, selectSelectedPlayerId } from '@/state/live/liveSlice';
 import { selectLoadedMatchDocument } from '@/state/matches/matchSelectors';
 
-import { type Hint, HintPill } from './HintPill';
+import { type Hint, HintPill } from '../HintPill';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 import { useLiveText } from '../useLiveText';
 

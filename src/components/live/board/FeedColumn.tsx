@@ -9,7 +9,7 @@ import { selectPrompt } from '@/state/live/liveSlice';
 import { liveColors } from '@/styles/colors';
 import { radius } from '@/styles/dimensions';
 
-import { CoveredView } from './CoveredView';
+import { CoveredView } from '../CoveredView';
 import { Feed } from './Feed';
 import { PromptAnswers } from './PromptAnswers';
 import { UnsavedIndicator } from '../../common/UnsavedIndicator';

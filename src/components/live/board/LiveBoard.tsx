@@ -19,7 +19,7 @@ import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 const TABLET_METRIC_IDS = ['shots', 'shotAccuracy', 'conversion', 'recoveries', 'losses', 'ballBalance'];
 
 export function LiveBoard(): ReactElement {
-    const { isPortrait, isTablet, sizes } = useLiveLayout();
+    const { isPortrait, isTablet, gridWidth, sizes } = useLiveLayout();
     const Strip = useLiveMatch().mode === 'team' ? PlayerStrip : AthleteStrip;
     if (isPortrait) {
         return (
@@ -50,7 +50,7 @@ export function LiveBoard(): ReactElement {
             </MoreActionsHost>
             <View style={[styles.row, { height: sizes.gridHeight }]}>
                 <Strip style={styles.fill} />
-                <ActionGrid style={styles.grid} />
+                <ActionGrid style={{ width: gridWidth }} />
             </View>
         </View>
     );
@@ -71,8 +71,6 @@ const styles = StyleSheet.create({
     column: { flex: 1, gap: LIVE_GAP },
     row: { flexDirection: 'row', gap: LIVE_GAP },
     courtColumn: { gap: LIVE_GAP },
-    // The longest label, "Recuperação", needs 78 points in each of the four columns.
-    grid: { flex: 1.2, minWidth: 324 },
     kpis: {
         justifyContent: 'center',
         paddingHorizontal: spacing.xl,

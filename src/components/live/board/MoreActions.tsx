@@ -7,9 +7,9 @@ import { panelClosed, selectIsMoreOpen, selectNotice } from '@/state/live/liveSl
 import { selectCustomActionTypes } from '@/state/settings/settingsSlice';
 
 import { ActionButton, useButtonIds } from './ActionButton';
-import { CoveredView } from './CoveredView';
-import { HintPill } from './HintPill';
 import { CellGrid } from '../CellGrid';
+import { CoveredView } from '../CoveredView';
+import { HintPill } from '../HintPill';
 import { LiveButton } from '../LiveButton';
 import { useLiveLayout } from '../liveLayout';
 import { useLiveText } from '../useLiveText';

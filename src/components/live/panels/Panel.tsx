@@ -4,16 +4,15 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { panelClosed, selectNotice } from '@/state/live/liveSlice';
-import { liveColors } from '@/styles/colors';
-import { radius, spacing } from '@/styles/dimensions';
+import { spacing } from '@/styles/dimensions';
 
 import { AppText } from '../../common/AppText';
-import { HintPill } from '../board/HintPill';
+import { HintPill } from '../HintPill';
 import { LiveButton } from '../LiveButton';
 import { LIVE_GAP, useLiveLayout } from '../liveLayout';
 import { useLiveText } from '../useLiveText';
 
-/** The surface of a panel. It shows why the panel's last operation was refused. */
+/** The frame of a panel. It shows why the panel's last operation was refused. */
 export function Panel({ children }: { children: ReactNode }): ReactElement {
     const { isTablet } = useLiveLayout();
     const { describeNotice } = useLiveText();
@@ -86,7 +85,7 @@ export function PanelFooter({ children, onDelete, onSave }: PanelFooterProps): R
 }
 
 const styles = StyleSheet.create({
-    panel: { flex: 1, gap: LIVE_GAP, padding: spacing.sm, borderRadius: radius.control, backgroundColor: liveColors.surface },
+    panel: { flex: 1, gap: LIVE_GAP, padding: spacing.xs },
     tabletPanel: { gap: spacing.lg, padding: spacing.xl },
     body: { flexGrow: 1, gap: spacing.xs },
     footer: { flexDirection: 'row', gap: LIVE_GAP },

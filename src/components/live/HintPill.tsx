@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { actionColors, liveColors } from '@/styles/colors';
 import { radius, spacing } from '@/styles/dimensions';
 
-import { AppText } from '../../common/AppText';
-import { useLiveLayout } from '../liveLayout';
+import { useLiveLayout } from './liveLayout';
+import { AppText } from '../common/AppText';
 
 const EMPHASIS_COLORS = {
     question: { backgroundColor: liveColors.accent, color: liveColors.onAccent },
