@@ -49,6 +49,7 @@ export function Screen({ header, footer, floatingAction, scrollKey, scrollRef, c
             <ScrollView
                 key={scrollKey}
                 ref={scrollRef}
+                tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.scroll, sideInsets]}
             >
