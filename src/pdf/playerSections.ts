@@ -7,7 +7,7 @@ import { listPlayerHeadlineMetricIds, listPlayerTableMetricIds } from '@/domain/
 import type { StatTotals } from '@/domain/stats/totals';
 import type { Localizer } from '@/i18n/reportText/localizer';
 import { formatMinuteMark } from '@/i18n/reportText/matchText';
-import { describeFocus, describeStrength, type FeedbackText, formatPlayerDetails } from '@/i18n/reportText/playerText';
+import { describeFocus, describeStrengths, type FeedbackText, formatPlayerDetails } from '@/i18n/reportText/playerText';
 
 import { html, type Markup } from './html';
 import { renderRow, renderSection, renderTable, splitIntoChunks } from './layout';
@@ -72,8 +72,8 @@ export function renderFeedbackCard(localizer: Localizer, player: PlayerReport, c
             </div>
         </div>
         ${renderTiles(localizer, listPlayerHeadlineMetricIds(player), player.totals)}
-        ${card.strengths.map((strength) => renderFeedbackItem(describeStrength(localizer, strength), 'strength'))}
-        ${renderFeedbackItem(describeFocus(localizer, card.focusMetric), 'focus')}
+        ${describeStrengths(localizer, card).map((strength) => renderFeedbackItem(strength, 'strength'))}
+        ${renderFeedbackItem(describeFocus(localizer, card), 'focus')}
         ${card.isFirstMatch && html`<small>${localizer.t('report.feedback.firstMatch')}</small>`}
     </article>`;
 }

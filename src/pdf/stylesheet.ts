@@ -16,7 +16,7 @@ body {
 h2 { margin-bottom: 6px; font-size: 11px; letter-spacing: 0.06em; text-transform: uppercase; color: ${colors.muted}; }
 h3 { font-size: 14px; }
 small { display: block; font-size: 10px; font-weight: normal; color: ${colors.muted}; }
-.detail { font-size: 10px; color: ${colors.muted}; }
+.detail { margin-left: 4px; font-size: 10px; color: ${colors.muted}; }
 section { padding-top: 18px; }
 section, tr, .unbroken { break-inside: avoid; page-break-inside: avoid; }
 .columns { display: flex; justify-content: space-between; }
@@ -41,10 +41,10 @@ thead th { font-size: 9px; vertical-align: bottom; color: ${colors.muted}; }
 .group th { padding-top: 8px; font-weight: bold; color: ${colors.primary}; }
 .total > * { font-weight: bold; }
 .players table { table-layout: fixed; }
-.players thead th { padding-left: 0; }
-.players thead th:first-child { width: 16%; }
+.players th, .players td { padding-left: 0; padding-right: 0; }
+.players thead th:first-child { width: 13%; }
 
-.bands { display: flex; font-size: 9px; text-align: center; color: ${colors.muted}; }
+.bands { margin-bottom: 4px; display: flex; font-size: 9px; text-align: center; color: ${colors.muted}; }
 .bands > div { min-width: 0; }
 .after-interval { border-left: 1px solid ${colors.inputOutline}; }
 .upper { display: flex; flex-direction: column; justify-content: flex-end; border-bottom: 1px solid ${colors.outline}; }

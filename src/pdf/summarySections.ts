@@ -11,6 +11,7 @@ import type { Localizer } from '@/i18n/reportText/localizer';
 import {
     describeKeyEvent,
     formatMatchDetails,
+    formatMatchMinute,
     formatMinuteMark,
     formatScorers,
     formatSummary,
@@ -114,7 +115,7 @@ export function renderAttackTypes(localizer: Localizer, { attackTypeScores }: Ma
 export function renderKeyEvents(localizer: Localizer, { match, keyEvents }: MatchReport): Markup | null {
     const rows = keyEvents.map((keyEvent) => {
         const { title, description } = describeKeyEvent(localizer, match, keyEvent);
-        return renderRow(html`${keyEvent.minute}′ <b>${title}</b> <span class="detail">${description}</span>`, [
+        return renderRow(html`${formatMatchMinute(keyEvent.minute)} <b>${title}</b> <span class="detail">${description}</span>`, [
             html`<b>${isScoringEvent(keyEvent.event) && formatScore(keyEvent.score)}</b>`,
         ]);
     });

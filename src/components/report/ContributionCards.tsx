@@ -1,7 +1,7 @@
 import { max, sort } from 'd3-array';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Participant } from '@/domain/match/participants';
 import type { MatchReport } from '@/domain/report/matchReport';
@@ -11,12 +11,14 @@ import { hasPlayed, type StatTotals } from '@/domain/stats/totals';
 import { joinDetails } from '@/i18n/formatters';
 import { listHighlights } from '@/i18n/reportText/playerText';
 import { routes } from '@/navigation/routes';
+import { spacing } from '@/styles/dimensions';
 
 import { DivergingBar, DivergingLegend } from './DivergingBar';
 import { useLocalizer } from './useLocalizer';
+import { AppText } from '../common/AppText';
 import { ListCard } from '../common/ListCard';
-import { ListRow } from '../common/ListRow';
 import { PlayerBadge } from '../common/PlayerBadge';
+import { Touchable } from '../common/Touchable';
 
 /** The athlete, or everyone who has played, with the numbers of period. A null period is the whole match. */
 export function ContributionCard({ report, period = null }: { report: MatchReport; period?: number | null }): ReactElement | null {
@@ -43,7 +45,7 @@ export function ContributionCard({ report, period = null }: { report: MatchRepor
                     matchId={report.match.id}
                     participant={participant}
                     totals={totals}
-                    trailing={<DivergingBar counts={counts} labels={labels} maxCount={maxCount} />}
+                    bar={<DivergingBar counts={counts} labels={labels} maxCount={maxCount} />}
                 />
             ))}
         </ListCard>
@@ -74,25 +76,42 @@ interface PlayerRowProps {
     matchId: string;
     participant: Participant;
     totals: StatTotals;
-    trailing?: ReactNode;
+    bar?: ReactNode;
 }
 
-function PlayerRow({ matchId, participant, totals, trailing }: PlayerRowProps): ReactElement {
+function PlayerRow({ matchId, participant, totals, bar }: PlayerRowProps): ReactElement {
     const localizer = useLocalizer();
     const { t, formatMetric } = localizer;
     return (
-        <ListRow
-            title={participant.shortName}
-            description={
-                <>
-                    <Text testID={`minutes-${participant.number}`}>{formatMetric('minutes', totals)}</Text>{' '}
-                    {joinDetails([t('report.minuteUnit'), ...listHighlights(localizer, totals, 2)])}
-                </>
-            }
-            leading={<PlayerBadge player={participant} />}
-            trailing={trailing}
+        <Touchable
             testID={`contribution-${participant.number}`}
+            style={styles.row}
             onPress={() => router.navigate(routes.contribution(matchId, participant.id))}
-        />
+        >
+            <PlayerBadge player={participant} />
+            <View style={styles.flexible}>
+                <View style={styles.nameLine}>
+                    <AppText variant="subtitle" numberOfLines={1} style={styles.flexible}>
+                        {participant.shortName}
+                    </AppText>
+                    {bar}
+                </View>
+                <View style={styles.detailLine}>
+                    <AppText variant="caption" tone="muted" testID={`minutes-${participant.number}`}>
+                        {formatMetric('minutes', totals)}
+                    </AppText>
+                    <AppText variant="caption" tone="muted" style={styles.flexible}>
+                        {` ${joinDetails([t('report.minuteUnit'), ...listHighlights(localizer, totals, 2)])}`}
+                    </AppText>
+                </View>
+            </View>
+        </Touchable>
     );
 }
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 6 },
+    nameLine: { flexDirection: 'row', alignItems: 'center' },
+    detailLine: { flexDirection: 'row' },
+    flexible: { flex: 1 },
+});

@@ -8,7 +8,7 @@ import { useAppTheme } from '@/styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
-const MAX_BAR_WIDTH = 36;
+const MAX_BAR_WIDTH = 52;
 const COUNT_WIDTH = 20;
 
 type Side = 'negative' | 'positive';

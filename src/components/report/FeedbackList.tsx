@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import type { FeedbackCard, FeedbackMetricId } from '@/domain/report/feedbackCard';
-import { describeFocus, describeStrength, type FeedbackText } from '@/i18n/reportText/playerText';
+import { describeFocus, describeStrengths, type FeedbackText } from '@/i18n/reportText/playerText';
 import { getActionAppearance, type IconName } from '@/styles/actionAppearance';
 import { spacing } from '@/styles/dimensions';
 
@@ -29,13 +29,13 @@ export function FeedbackList({ card }: { card: FeedbackCard }): ReactElement {
     const localizer = useLocalizer();
     return (
         <>
-            {card.strengths.map((strength) => (
-                <FeedbackRow key={strength.metricId} {...describeStrength(localizer, strength)}>
-                    <IconTile icon={STRENGTH_ICONS[strength.metricId]} tone="positive" background="positiveContainer" />
+            {describeStrengths(localizer, card).map(({ metricId, title, description }) => (
+                <FeedbackRow key={metricId} title={title} description={description}>
+                    <IconTile icon={STRENGTH_ICONS[metricId]} tone="positive" background="positiveContainer" />
                 </FeedbackRow>
             ))}
             {card.strengths.length > 0 && <Divider bold />}
-            <FeedbackRow {...describeFocus(localizer, card.focusMetric)}>
+            <FeedbackRow {...describeFocus(localizer, card)}>
                 <IconTile icon="sprout" tone="warning" background="warningContainer" />
             </FeedbackRow>
             {card.isFirstMatch && <Footnote text={localizer.t('report.feedback.firstMatch')} />}

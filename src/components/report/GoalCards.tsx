@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { isScoringEvent } from '@/domain/actionTypes';
 import { formatScore } from '@/domain/match/score';
 import type { MatchReport } from '@/domain/report/matchReport';
-import { describeKeyEvent, getAttackTypeLabel } from '@/i18n/reportText/matchText';
+import { describeKeyEvent, formatMatchMinute, getAttackTypeLabel } from '@/i18n/reportText/matchText';
 
 import { DivergingBar, DivergingLegend } from './DivergingBar';
 import { TimelineCard } from './TimelineCard';
@@ -19,7 +19,7 @@ export function KeyEventsCard({ report: { match, keyEvents } }: { report: MatchR
     const rows = keyEvents.map((keyEvent) => ({
         ...describeKeyEvent(localizer, match, keyEvent),
         event: keyEvent.event,
-        time: `${keyEvent.minute}′`,
+        time: formatMatchMinute(keyEvent.minute),
         score: isScoringEvent(keyEvent.event) ? formatScore(keyEvent.score) : undefined,
     }));
     return (

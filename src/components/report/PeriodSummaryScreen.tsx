@@ -23,12 +23,13 @@ import { Card } from '../common/Card';
 import { Screen } from '../common/Screen';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { HeatmapCard } from '../court/HeatmapCard';
+import { IntervalLineupCard } from '../live/IntervalLineupCard';
 
 const KPI_COLUMNS: BuiltInMetricId[][] = [
-    ['shots', 'recoveries'],
-    ['shotAccuracy', 'losses'],
-    ['conversion', 'saves'],
-    ['ballBalance', 'foulsCommitted'],
+    ['shots', 'saves'],
+    ['shotAccuracy', 'foulsCommitted'],
+    ['conversion', 'losses'],
+    ['ballBalance', 'recoveries'],
 ];
 
 export function PeriodSummaryScreen({ report, squad }: LoadedReport): ReactElement {
@@ -82,6 +83,7 @@ export function PeriodSummaryScreen({ report, squad }: LoadedReport): ReactEleme
             {!athlete && <ContributionCard report={report} period={period} />}
             <UnusedPlayersCard report={report} />
             <HeatmapCard title={heatmapTitle} heatmap={heatmap} />
+            <IntervalLineupCard matchId={match.id} />
             <TimeBandsCard report={report} />
             <KeyEventsCard report={report} />
             <KpiTableCard performance={report} isPlayer={athlete !== undefined} />

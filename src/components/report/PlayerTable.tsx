@@ -85,6 +85,7 @@ export function PlayerTable({ report }: { report: MatchReport }): ReactElement {
                 value={basis}
                 onChange={setBasis}
             />
+            <Footnote text={t('report.table.hint')} />
             <Card style={styles.card}>
                 <View style={[styles.nameColumn, { borderColor: colors.outline }]}>
                     <SortHeading
@@ -130,7 +131,6 @@ export function PlayerTable({ report }: { report: MatchReport }): ReactElement {
                     </View>
                 </ScrollView>
             </Card>
-            <Footnote text={t('report.table.hint')} />
         </>
     );
 }

@@ -9,6 +9,8 @@ import { spacing } from '@/styles/dimensions';
 
 import { AppText } from '../common/AppText';
 
+const MAX_LARGE_NAME_LENGTH = 20;
+
 interface ScoreLineProps {
     match: Match;
     squad: Squad;
@@ -40,7 +42,13 @@ export function ScoreLine({ match, squad, caption, maxCaptionLineCount = 2 }: Sc
 
 function TeamName({ name }: { name: string }): ReactElement {
     return (
-        <AppText variant="subtitle" tone="onHeader" numberOfLines={3} maxFontSizeMultiplier={1.2} style={styles.name}>
+        <AppText
+            variant={name.length > MAX_LARGE_NAME_LENGTH ? 'labelSmall' : 'subtitle'}
+            tone="onHeader"
+            numberOfLines={4}
+            maxFontSizeMultiplier={1.2}
+            style={styles.name}
+        >
             {name}
         </AppText>
     );

@@ -58,7 +58,7 @@ export function TimeBandsCard({ report }: { report: MatchReport }): ReactElement
 
 function BarCount({ count }: { count: number }): ReactElement | null {
     return count === 0 ? null : (
-        <AppText variant="footnote" tone="muted" allowFontScaling={false} numberOfLines={1} style={styles.count}>
+        <AppText variant="footnote" tone="muted" allowFontScaling={false} style={styles.count}>
             {count}
         </AppText>
     );
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     upperHalf: { justifyContent: 'flex-end', gap: 1 },
     bar: { width: '76%', alignSelf: 'center', borderRadius: 4 },
     baseline: { height: 1 },
-    count: { textAlign: 'center', marginHorizontal: -spacing.xs },
+    count: { width: spacing.xl, alignSelf: 'center', textAlign: 'center' },
     intervalLine: { position: 'absolute', top: 0, bottom: 0, left: -0.5, width: 1 },
 });

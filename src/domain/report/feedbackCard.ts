@@ -74,13 +74,10 @@ export function buildFeedbackCard(
     const ranking = FEEDBACK_METRIC_IDS.map((metricId) => measureMetric(metricId, totals, earlierTotals)).sort(
         (first, second) => second.deviation - first.deviation || second.count - first.count
     );
-    const focusCandidates = ranking.filter((metric) => canBeFocus(metric, isGoalkeeper));
-    // The largest shortfall is never praised, however few other strengths there are.
-    const largestShortfall = focusCandidates.findLast((metric) => metric.deviation < 0);
-    const strengths = ranking.filter((metric) => metric !== largestShortfall && canBeStrength(metric)).slice(0, MAX_STRENGTH_COUNT);
+    const strengths = ranking.filter(canBeStrength).slice(0, MAX_STRENGTH_COUNT);
     return {
         isFirstMatch: earlierTotals.playingTimeMs === 0,
         strengths,
-        focusMetric: focusCandidates.findLast((metric) => !strengths.includes(metric)) ?? null,
+        focusMetric: ranking.findLast((metric) => !strengths.includes(metric) && canBeFocus(metric, isGoalkeeper)) ?? null,
     };
 }

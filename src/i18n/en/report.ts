@@ -81,7 +81,7 @@ export const report = {
         sortBy: 'Sort by {{column}}',
         sortedAscending: '{{column}}, sorted lowest first',
         sortedDescending: '{{column}}, sorted highest first',
-        hint: 'Swipe for more columns. Tap a heading to sort, or a player for more.',
+        hint: 'Swipe for more columns. Tap a heading to sort.',
     },
     stints: {
         title: 'On court',
@@ -108,7 +108,9 @@ export const report = {
     feedback: {
         title: 'Feedback',
         firstMatch: 'First match of the season. From the next one, you will see how it compares with your usual game.',
-        comparison: '{{actual}}; usually {{expected}} in this much time',
+        firstComparison: '{{actual}}; usually {{expected}} in this much time',
+        comparison: '{{actual}}; usually {{expected}}',
+        moreThanUsual: '{{actual}}, more than usual',
         otherShotsOnTarget_one: '{{count}} shot that tested the keeper',
         otherShotsOnTarget_other: '{{count}} shots that tested the keeper',
         setGoal: 'Set a goal for this',

@@ -85,7 +85,7 @@ export const report: Translation<typeof source> = {
         sortBy: 'Ordenar por {{column}}',
         sortedAscending: '{{column}}, em ordem crescente',
         sortedDescending: '{{column}}, em ordem decrescente',
-        hint: 'Deslize para ver mais colunas. Toque num título para ordenar ou num jogador para ver mais.',
+        hint: 'Deslize para ver mais. Toque num título para ordenar.',
     },
     stints: {
         title: 'Em quadra',
@@ -112,7 +112,9 @@ export const report: Translation<typeof source> = {
     feedback: {
         title: 'Feedback',
         firstMatch: 'Primeira partida da temporada. A partir da próxima, você verá a comparação com o seu jogo habitual.',
-        comparison: '{{actual}}; o habitual é {{expected}} nesse tempo',
+        firstComparison: '{{actual}}; o habitual é {{expected}} nesse tempo',
+        comparison: '{{actual}}; o habitual é {{expected}}',
+        moreThanUsual: '{{actual}}, mais do que o habitual',
         otherShotsOnTarget_one: '{{count}} finalização que exigiu defesa',
         otherShotsOnTarget_other: '{{count}} finalizações que exigiram defesa',
         setGoal: 'Criar uma meta para isso',

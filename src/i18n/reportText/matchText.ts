@@ -10,9 +10,14 @@ import type { Localizer } from './localizer';
 import { formatCount, listHighlights } from './playerText';
 import { joinDetails } from '../formatters';
 
-/** Returns "20′" for a position on a time axis. */
+/** Uses an apostrophe, since Barlow sets the prime sign as wide as a digit. */
+export function formatMatchMinute(minute: number): string {
+    return `${minute}’`;
+}
+
+/** Returns "20’" for a position on a time axis. */
 export function formatMinuteMark(elapsedMs: number): string {
-    return `${Math.round(elapsedMs / MINUTE_MS)}′`;
+    return formatMatchMinute(Math.round(elapsedMs / MINUTE_MS));
 }
 
 /** Returns "vs Vila Nova · 5–3". */
@@ -33,12 +38,12 @@ export function formatMatchDetails(
     ]);
 }
 
-/** Returns "Bia 3′ 13′ · Léo 12′". A no-break space keeps each name with its first minute. */
+/** Returns "Bia 3’ 13’ · Léo 12’". No-break spaces keep each name with its minutes. */
 export function formatScorers({ t }: Localizer, { match, scorers }: MatchReport): string {
     return joinDetails(
         scorers.map(({ player, minutes }) => {
             const name = player?.shortName ?? t(`common.teamGoals.${match.mode}`);
-            return `${name}\u00a0${minutes.map((minute) => `${minute}′`).join(' ')}`;
+            return [name, ...minutes.map(formatMatchMinute)].join('\u00a0');
         })
     );
 }

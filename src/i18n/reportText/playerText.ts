@@ -1,5 +1,5 @@
 import { formatScore } from '@/domain/match/score';
-import type { FeedbackMetric } from '@/domain/report/feedbackCard';
+import type { FeedbackCard, FeedbackMetric } from '@/domain/report/feedbackCard';
 import type { PlayerReport } from '@/domain/report/playerReport';
 import { computeMetric } from '@/domain/stats/metrics';
 import { hasPlayed, type StatTotals } from '@/domain/stats/totals';
@@ -9,6 +9,9 @@ import { joinDetails } from '../formatters';
 
 /** Most notable first. */
 const HIGHLIGHT_METRIC_IDS = ['goals', 'assists', 'saves', 'recoveries', 'shots', 'foulsWon'] as const;
+
+/** A smaller value prints as 0.0. */
+const MIN_PRINTED_COUNT = 0.05;
 
 type CountedMetricId = (typeof HIGHLIGHT_METRIC_IDS)[number] | 'losses';
 
@@ -39,33 +42,45 @@ export function formatPlayerDetails({ t, formatMinutes }: Localizer, { participa
     ]);
 }
 
-function formatFeedbackCount({ t, formatNumber }: Localizer, metric: FeedbackMetric, hasComparison: boolean): string {
-    const { metricId, count, expectedCount } = metric;
-    const actual =
-        metricId === 'shotsOnTarget'
-            ? t('report.feedback.otherShotsOnTarget', { count })
-            : t(`common.counts.${metricId}`, { count });
-    return hasComparison && expectedCount !== null
-        ? t('report.feedback.comparison', { actual, expected: formatNumber(expectedCount, 1) })
-        : actual;
+function formatFeedbackCount({ t }: Localizer, { metricId, count }: FeedbackMetric): string {
+    return t(metricId === 'shotsOnTarget' ? 'report.feedback.otherShotsOnTarget' : `common.counts.${metricId}`, { count });
 }
 
-/** Quotes the usual count only when the player did better than it. */
-export function describeStrength(localizer: Localizer, strength: FeedbackMetric): FeedbackText {
-    return {
+/** Returns "8 recoveries; usually 5.1", or the count alone when there is no usual count or it would read the same. */
+function formatComparison(localizer: Localizer, metric: FeedbackMetric, isFirstLine: boolean): string {
+    const { t, formatNumber } = localizer;
+    const { count, expectedCount } = metric;
+    const actual = formatFeedbackCount(localizer, metric);
+    if (expectedCount === null || Math.abs(count - expectedCount) < MIN_PRINTED_COUNT) {
+        return actual;
+    }
+    if (expectedCount < MIN_PRINTED_COUNT) {
+        return t('report.feedback.moreThanUsual', { actual });
+    }
+    return t(`report.feedback.${isFirstLine ? 'firstComparison' : 'comparison'}`, {
+        actual,
+        expected: formatNumber(expectedCount, 1),
+    });
+}
+
+/** Quotes the usual count only where the player did better than it. */
+export function describeStrengths(localizer: Localizer, { strengths }: FeedbackCard): (FeedbackText & FeedbackMetric)[] {
+    return strengths.map((strength, index) => ({
+        ...strength,
         title: localizer.t(`report.feedback.strengths.${strength.metricId}`),
-        description: formatFeedbackCount(localizer, strength, strength.deviation > 0),
-    };
+        description:
+            strength.deviation > 0 ? formatComparison(localizer, strength, index === 0) : formatFeedbackCount(localizer, strength),
+    }));
 }
 
 /** Gives a tip, after the count when the player did worse than usual. */
-export function describeFocus(localizer: Localizer, focusMetric: FeedbackMetric | null): FeedbackText {
+export function describeFocus(localizer: Localizer, { focusMetric, strengths }: FeedbackCard): FeedbackText {
     const { t } = localizer;
     const topic = focusMetric?.metricId ?? 'involvement';
     const tip = t(`report.feedback.tips.${topic}`);
     const isShortfall = focusMetric !== null && focusMetric.deviation < 0;
     return {
         title: t(`report.feedback.focus.${topic}`),
-        description: isShortfall ? `${formatFeedbackCount(localizer, focusMetric, true)}. ${tip}` : tip,
+        description: isShortfall ? `${formatComparison(localizer, focusMetric, strengths.length === 0)}. ${tip}` : tip,
     };
 }
