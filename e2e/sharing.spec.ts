@@ -66,13 +66,19 @@ for (const locale of ['en-GB', 'pt-BR']) {
                 await openPdfHtml(page, scenario);
                 await page.pdf({ path: `${project.testDir}/output/pdf/${name}-${locale}.pdf`, preferCSSPageSize: true });
 
-                const oversizedTexts = await page.locator('body, section, .unbroken, .card, th, td').evaluateAll(
-                    (elements, pageHeight) =>
-                        elements
-                            .filter((element) => element.scrollWidth > element.clientWidth + 1 || (element !== document.body && element.clientHeight > pageHeight))
-                            .map((element) => element.textContent.trim().slice(0, 40)),
-                    PRINTABLE_AREA.height
-                );
+                const oversizedTexts = await page
+                    .locator('body, section, .unbroken, .card, th, td')
+                    .evaluateAll(
+                        (elements, pageHeight) =>
+                            elements
+                                .filter(
+                                    (element) =>
+                                        element.scrollWidth > element.clientWidth + 1 ||
+                                        (element !== document.body && element.clientHeight > pageHeight)
+                                )
+                                .map((element) => element.textContent.trim().slice(0, 40)),
+                        PRINTABLE_AREA.height
+                    );
 
                 expect(oversizedTexts).toEqual([]);
             });

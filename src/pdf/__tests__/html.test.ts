@@ -1,0 +1,26 @@
+import { html } from '../html';
+import { renderStylesheet } from '../stylesheet';
+
+describe('html', () => {
+    it('escapes an interpolated string', () => {
+        expect(html`<b>${`<C> & "D's"`}</b>`.source).toBe('<b>&#60;C&#62; &#38; &#34;D&#39;s&#34;</b>');
+    });
+
+    it('escapes nested markup once', () => {
+        expect(html`<p>${[html`<b>${'&'}</b>`]}</p>`.source).toBe('<p><b>&#38;</b></p>');
+    });
+
+    it('prints 0 but not null or false', () => {
+        expect(html`${0}${null}${false}`.source).toBe('0');
+    });
+});
+
+describe('page margins', () => {
+    it('come from the stylesheet on Android', () => {
+        expect(renderStylesheet('android').source).toContain('@page { size: A4; margin: 36pt; }');
+    });
+
+    it('are left to the print options on iOS', () => {
+        expect(renderStylesheet('ios').source).not.toContain('@page');
+    });
+});
