@@ -87,6 +87,9 @@ const matchEventSchema = z.object({
     linkedEventId: idSchema.nullable(),
 });
 
+/** Events are most of the stored data, so their validator is compiled. z.lazy defers that to the first read of a match. */
+const eventListSchema = z.lazy(() => z.compile(z.array(matchEventSchema)));
+
 const lineupChangeSchema = z.object({
     ...entryShape,
     /** incomingPlayerIds[index] replaces outgoingPlayerIds[index], or fills an empty slot. */
@@ -103,7 +106,7 @@ export const matchDocumentSchema = z.object({
     /** Sorted by compareEntries. */
     lineupChanges: z.array(lineupChangeSchema),
     /** Sorted by compareEntries. */
-    events: z.array(matchEventSchema),
+    events: eventListSchema,
     nextSequenceNumber: countSchema,
 });
 
