@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, type ProviderProps } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { FormattersContext } from '@/hooks/useFormatters';
@@ -10,7 +10,15 @@ import { useAppSelector } from '@/hooks/useStore';
 import { createI18n, resolveLocale } from '@/i18n/createI18n';
 import { createFormatters } from '@/i18n/formatters';
 import { selectSettings } from '@/state/settings/settingsSlice';
+import type { IconName } from '@/styles/actionAppearance';
 import { darkTheme, lightTheme } from '@/styles/theme';
+
+import { Icon } from '../common/Icon';
+
+/** Paper's own icon is exposed as an image with no name. */
+const PAPER_SETTINGS: ProviderProps['settings'] = {
+    icon: ({ name, size, color }) => <Icon name={name as IconName} size={size} color={color} />,
+};
 
 /** Provides the language, the formatters and the theme chosen in the settings. */
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactElement {
@@ -33,7 +41,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
     return (
         <I18nextProvider i18n={i18n}>
             <FormattersContext value={formatters}>
-                <PaperProvider theme={theme}>{children}</PaperProvider>
+                <PaperProvider theme={theme} settings={PAPER_SETTINGS}>{children}</PaperProvider>
             </FormattersContext>
         </I18nextProvider>
     );

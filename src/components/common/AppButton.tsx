@@ -8,8 +8,6 @@ import { MIN_TARGET_SIZE, radius } from '@/styles/dimensions';
 import { useAppTheme } from '@/styles/theme';
 import { fontFamilies } from '@/styles/typography';
 
-import { Icon } from './Icon';
-
 const VARIANT_COLORS = {
     primary: { fill: 'accent', text: 'onAccent' },
     secondary: { fill: 'control', text: 'text' },
@@ -28,7 +26,7 @@ export interface AppButtonProps {
     onPress: () => void;
 }
 
-export function AppButton({ label, variant = 'primary', icon, style, onPress, ...buttonProps }: AppButtonProps): ReactElement {
+export function AppButton({ label, variant = 'primary', style, onPress, ...buttonProps }: AppButtonProps): ReactElement {
     const { colors } = useAppTheme();
     const { fill, text } = VARIANT_COLORS[variant];
     return (
@@ -36,7 +34,6 @@ export function AppButton({ label, variant = 'primary', icon, style, onPress, ..
             mode={fill ? 'contained' : 'text'}
             buttonColor={fill ? colors[fill] : undefined}
             textColor={colors[text]}
-            icon={icon && (({ size, color }) => <Icon name={icon} size={size} color={color} />)}
             accessibilityLabel={label}
             maxFontSizeMultiplier={1.3}
             style={[styles.button, style]}
