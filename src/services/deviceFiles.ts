@@ -33,13 +33,12 @@ export async function shareFile({ baseName, type, content }: SharedFile): Promis
 
 export async function pickFile(): Promise<PickedFile | null> {
     // File providers report different MIME types for a zip, so no type is filtered out.
-    const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const result = await getDocumentAsync({ type: '*/*' });
     if (result.canceled) {
         return null;
     }
-    // With copyToCacheDirectory the URI is that of a copy, so deleting it leaves the user's file in place.
     const file = new File(result.assets[0].uri);
-    return { sizeBytes: file.size, readBytes: () => file.bytes().finally(() => file.delete()) };
+    return { sizeBytes: file.size, readBytes: () => file.bytes() };
 }
 
 export async function printPdf(html: string): Promise<string> {

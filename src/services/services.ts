@@ -16,7 +16,6 @@ export interface SharedFile {
 
 export interface PickedFile {
     sizeBytes: number;
-    /** Call at most once. */
     readBytes: () => Promise<Uint8Array>;
 }
 
