@@ -8,7 +8,7 @@ import { formatFixture } from '@/i18n/reportText/matchText';
 
 import { renderHeatmaps } from './heatmapSections';
 import { html } from './html';
-import { renderColumns, renderGrid } from './layout';
+import { renderColumns, renderGrid, renderSection } from './layout';
 import { renderFeedbackCard, renderOutfieldLineups, renderPlayerTables, renderRotation } from './playerSections';
 import { renderStylesheet } from './stylesheet';
 import {
@@ -30,24 +30,26 @@ interface ReportHtmlSource {
 
 /** Returns a self-contained HTML document for Services.printPdf. */
 export function renderReportHtml({ localizer, report, squad, feedbackCards, platform }: ReportHtmlSource): string {
-    const charts = [
-        renderTimeBands(localizer, report),
-        renderAttackTypes(localizer, report),
-        renderOutfieldLineups(localizer, report),
-    ];
     const cards = report.players.flatMap((player) => {
         const card = feedbackCards.get(player.participant.id);
         return card ? [renderFeedbackCard(localizer, player, card)] : [];
     });
+    const feedbackTitle = localizer.t('report.feedback.title');
+    const sideColumn = [
+        report.athlete && cards.length > 0 && renderSection(feedbackTitle, cards),
+        renderTimeBands(localizer, report),
+        renderAttackTypes(localizer, report),
+        renderOutfieldLineups(localizer, report),
+    ];
     const sections = [
         renderScoreboard(localizer, report, squad),
         renderSummary(localizer, report),
-        renderColumns([renderKpiTable(localizer, report), html`${charts}`]),
+        renderColumns([renderKpiTable(localizer, report), html`${sideColumn}`]),
         renderKeyEvents(localizer, report),
         !report.athlete && renderPlayerTables(localizer, report),
         renderRotation(localizer, report),
         renderHeatmaps(localizer, report),
-        renderGrid(localizer.t('report.feedback.title'), cards),
+        !report.athlete && renderGrid(feedbackTitle, cards),
     ];
     return html`<!doctype html>
         <html lang="${localizer.locale}">
