@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/styles/dimensions';
@@ -29,6 +29,13 @@ export function ShareScreen({ title, hint, fileBaseName, imageCaption, createPdf
     const { captureView } = useServices();
     const { busyType, failedType, shareNewFile } = useFileSharing(fileBaseName);
     const previewRef = useRef<View>(null);
+    const failureMessage = failedType && t(`share.failures.${failedType}`);
+
+    useEffect(() => {
+        if (failureMessage) {
+            AccessibilityInfo.announceForAccessibility(failureMessage);
+        }
+    }, [failureMessage]);
 
     async function captureImage(): Promise<string> {
         if (!previewRef.current) {
@@ -39,9 +46,9 @@ export function ShareScreen({ title, hint, fileBaseName, imageCaption, createPdf
 
     const footer = (
         <>
-            {failedType !== null && (
-                <AppText variant="label" tone="negative" role="alert" aria-live="assertive">
-                    {t(`share.failures.${failedType}`)}
+            {failureMessage !== null && (
+                <AppText variant="label" tone="negative" role="alert">
+                    {failureMessage}
                 </AppText>
             )}
             <View style={styles.buttons}>
