@@ -4,7 +4,7 @@ import type { MatchReport } from '@/domain/report/matchReport';
 import {
     formatCellValue,
     getCellCenter,
-    getMaxEventCount,
+    getLegendLabels,
     type Heatmap,
     type HeatmapView,
     listShadedCells,
@@ -46,7 +46,8 @@ function renderLegend({ t }: Localizer, heatmap: Heatmap, view: HeatmapView): Ma
         return t('common.court.tooFewActions', { count: MIN_EFFECTIVENESS_EVENT_COUNT });
     }
     const swatches = heatmapColors.levels.map(({ fill }) => html`<span class="swatch" style="background: ${fill}"></span>`);
-    return view === 'all' ? html`1 ${swatches} ${getMaxEventCount(heatmap)}` : html`0% ${swatches} 100%`;
+    const { low, high } = getLegendLabels(heatmap, view);
+    return html`${low} ${swatches} ${high}`;
 }
 
 function renderFigure(localizer: Localizer, title: string, heatmap: Heatmap, view: HeatmapView = 'all'): Markup {

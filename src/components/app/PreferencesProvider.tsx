@@ -41,7 +41,9 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
     return (
         <I18nextProvider i18n={i18n}>
             <FormattersContext value={formatters}>
-                <PaperProvider theme={theme} settings={PAPER_SETTINGS}>{children}</PaperProvider>
+                <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+                    {children}
+                </PaperProvider>
             </FormattersContext>
         </I18nextProvider>
     );

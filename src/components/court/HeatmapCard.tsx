@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getMaxEventCount } from '@/domain/stats/heatmap';
+import { getLegendLabels } from '@/domain/stats/heatmap';
 import { heatmapColors } from '@/styles/colors';
 import { spacing } from '@/styles/dimensions';
 
@@ -20,7 +20,7 @@ export function HeatmapCard({ title, heatmap, view = 'all' }: HeatmapProps & { t
             <HeatmapCourt heatmap={heatmap} view={view} />
             {locatedCount + unlocatedCount > 0 && (
                 <View style={styles.footer}>
-                    {locatedCount > 0 && <HeatmapLegend heatmap={heatmap} view={view} />}
+                    {locatedCount > 0 && <HeatmapLegend {...getLegendLabels(heatmap, view)} />}
                     {unlocatedCount > 0 && (
                         <AppText variant="caption" tone="muted">
                             {t('common.court.withoutLocation', { count: unlocatedCount })}
@@ -32,17 +32,17 @@ export function HeatmapCard({ title, heatmap, view = 'all' }: HeatmapProps & { t
     );
 }
 
-function HeatmapLegend({ heatmap, view }: HeatmapProps): ReactElement {
+function HeatmapLegend({ low, high }: { low: string; high: string }): ReactElement {
     return (
         <View aria-hidden style={styles.legend}>
             <AppText variant="caption" tone="muted">
-                {view === 'all' ? 1 : '0%'}
+                {low}
             </AppText>
             {heatmapColors.levels.map(({ fill }) => (
                 <View key={fill} style={[styles.swatch, { backgroundColor: fill }]} />
             ))}
             <AppText variant="caption" tone="muted">
-                {view === 'all' ? getMaxEventCount(heatmap) : '100%'}
+                {high}
             </AppText>
         </View>
     );

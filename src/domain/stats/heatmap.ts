@@ -74,7 +74,7 @@ export function buildHeatmap(events: readonly MatchEvent[], customActionTypes: r
     return { cells, locatedCount, unlocatedCount: locatableEvents.length - locatedCount };
 }
 
-export function getMaxEventCount({ cells }: Heatmap): number {
+function getMaxEventCount({ cells }: Heatmap): number {
     return max(cells, (cell) => cell.eventCount) ?? 0;
 }
 
@@ -102,4 +102,10 @@ export function getCellCenter({ column, row }: HeatmapCell): CourtLocation {
 
 export function formatCellValue(cell: ShadedCell, view: HeatmapView): string {
     return view === 'all' ? String(cell.eventCount) : `${Math.round((100 * cell.effectiveCount) / cell.eventCount)}%`;
+}
+
+/** Returns the values at the two ends of the colour scale. */
+export function getLegendLabels(heatmap: Heatmap, view: HeatmapView): { low: string; high: string } {
+    const maxEventCount = getMaxEventCount(heatmap);
+    return view === 'all' ? { low: maxEventCount > 1 ? '1' : '0', high: String(maxEventCount) } : { low: '0%', high: '100%' };
 }

@@ -1,10 +1,10 @@
-import { groups, pairs } from 'd3-array';
+import { groups } from 'd3-array';
 import fc from 'fast-check';
 
 import { SHOT_OUTCOMES } from '@/domain/actionTypes';
+import { assertMatchIntegrity } from '@/domain/backup/integrity';
 import { pauseClock } from '@/domain/match/clock';
 import { addMissedEvent, deleteEntry, editEvent, getEditableEvent, moveLineupChange } from '@/domain/match/corrections';
-import { compareEntries } from '@/domain/match/entries';
 import { getButtonId } from '@/domain/match/entryFlow';
 import { createEventDraft, resolveEventDraft } from '@/domain/match/eventDraft';
 import { buildLineupTimeline, getCourtPlayerIds } from '@/domain/match/lineup';
@@ -129,10 +129,6 @@ function expectValidStints(document) {
     }
 }
 
-function expectSortedEntries({ events, lineupChanges }) {
-    expect([...pairs(events), ...pairs(lineupChanges)].filter(([first, second]) => compareEntries(first, second) > 0)).toEqual([]);
-}
-
 async function restartAndExpectSameMatch({ store, storage }, matchId) {
     const document = store.dispatch(readCurrentDocument(matchId));
     await store.dispatch(retrySave());
@@ -179,7 +175,7 @@ it.each([
             expectScoreToMatchEvents(document);
             expectLinksToResolve(document);
             expectValidStints(document);
-            expectSortedEntries(document);
+            expect(() => assertMatchIntegrity(document, squadDocument)).not.toThrow();
         }
     });
 
