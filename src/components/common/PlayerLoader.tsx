@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { Player, SquadDocument } from '@/domain/schemas/squad';
 
-import { NotFoundScreen } from './NotFoundScreen';
+import { RecordLoader } from './RecordLoader';
 import { SquadLoader } from './SquadLoader';
 
 export interface LoadedPlayer {
@@ -16,10 +16,11 @@ export function PlayerLoader({ children }: { children: (loadedPlayer: LoadedPlay
     const { playerId } = useLocalSearchParams<{ playerId: string }>();
     return (
         <SquadLoader>
-            {(squadDocument) => {
-                const player = squadDocument.players.find(({ id }) => id === playerId);
-                return player ? children({ squadDocument, player }) : <NotFoundScreen />;
-            }}
+            {(squadDocument) => (
+                <RecordLoader record={squadDocument.players.find(({ id }) => id === playerId)}>
+                    {(player) => children({ squadDocument, player })}
+                </RecordLoader>
+            )}
         </SquadLoader>
     );
 }

@@ -40,7 +40,7 @@ export function GoalFormScreen({ squadDocument, goal, defaults }: GoalFormScreen
     const metricChoices = useMetricChoices();
     const defaultMetricId = metricChoices.find(({ value }) => value === defaults?.metric)?.value ?? DEFAULT_TREND_QUERY.metricId;
     const initialInput: GoalFormInput = goal
-        ? { ...goal, target: formatTarget(goal) }
+        ? { ...goal, playerId: findSubjectId(squadDocument, goal.playerId), target: formatTarget(goal) }
         : getNewGoalFormInput(findSubjectId(squadDocument, defaults?.playerId), defaultMetricId);
     const { form, submitForm, completeForm } = useGuardedForm(goalFormSchema, initialInput);
     const { control } = form;

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { NotFoundScreen } from '@/components/common/NotFoundScreen';
+import { RecordLoader } from '@/components/common/RecordLoader';
 import { SquadLoader } from '@/components/common/SquadLoader';
 import { SeasonFormScreen } from '@/components/season/SeasonFormScreen';
 
@@ -9,10 +9,11 @@ export default function EditSeasonRoute(): ReactElement {
     const { seasonId } = useLocalSearchParams<{ seasonId: string }>();
     return (
         <SquadLoader>
-            {(squadDocument) => {
-                const season = squadDocument.seasons.find(({ id }) => id === seasonId);
-                return season ? <SeasonFormScreen squadDocument={squadDocument} season={season} /> : <NotFoundScreen />;
-            }}
+            {(squadDocument) => (
+                <RecordLoader record={squadDocument.seasons.find(({ id }) => id === seasonId)}>
+                    {(season) => <SeasonFormScreen squadDocument={squadDocument} season={season} />}
+                </RecordLoader>
+            )}
         </SquadLoader>
     );
 }
