@@ -82,9 +82,10 @@ captureScreens('comparison', async (page, saveScreenshot) => {
     await selectFilter(page, 'basis', 'per40');
     await saveScreenshot('comparison-player');
     await selectFilter(page, 'subject', 12);
-    await saveScreenshot('comparison-did-not-play');
     await page.getByTestId('compared-match').first().click();
     await saveScreenshot('comparison-matches');
+    await page.getByRole('radio', { name: 'Vila Nova' }).first().click();
+    await saveScreenshot('comparison-did-not-play');
     const data = createTeamData(1);
     await openApp(page, `/squad/${data.squads[0].squad.id}/compare`, data);
     await saveScreenshot('comparison-empty');
