@@ -44,7 +44,7 @@ module.exports = {
         },
     },
     plugins: [
-        'expo-router',
+        ['expo-router', { sitemap: false }],
         ['expo-localization', { supportedLocales: { ios: ['en', 'pt-BR', 'pt-PT'] } }],
         ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR }],
         '@react-native-community/datetimepicker',

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
 import { LaunchBoundary } from '@/components/app/LaunchBoundary';
@@ -12,7 +11,6 @@ export const unstable_settings = { anchor: 'index' };
 export default function RootLayout(): ReactElement {
     return (
         <OverlayProvider>
-            <StatusBar style="light" />
             <LaunchBoundary>
                 <RootNavigator />
             </LaunchBoundary>

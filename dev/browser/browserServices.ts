@@ -32,5 +32,6 @@ export const browserServices: Services = {
     playHaptic: ignoreRequest,
     setLandscapeLock: ignoreRequest,
     setKeepAwake: ignoreRequest,
+    setColorScheme: ignoreRequest,
     DateTimePicker: BrowserDateTimePicker,
 };

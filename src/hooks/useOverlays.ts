@@ -29,6 +29,8 @@ export interface Overlays {
     hideSnackbar: () => void;
     /** At most one action of request runs, once. */
     showDialog: (request: DialogRequest) => void;
+    /** Makes the screens inert until the returned function is called. */
+    registerModal: () => () => void;
 }
 
 export const OverlaysContext = createContext<Overlays | null>(null);

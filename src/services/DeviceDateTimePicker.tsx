@@ -10,7 +10,9 @@ function InlinePicker({ mode, value, locale, isDark, onChange }: DateTimePickerP
             mode={mode}
             value={value}
             display={mode === 'date' ? 'inline' : 'spinner'}
-            locale={locale}
+            // The app prints English dates day first and times in 24 hours.
+            locale={locale === 'en' ? 'en-GB' : locale}
+            style={{ alignSelf: 'center' }}
             themeVariant={isDark ? 'dark' : 'light'}
             onValueChange={(_event, date) => onChange(date)}
         />

@@ -3,7 +3,7 @@ import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
-import { Dimensions } from 'react-native';
+import { Appearance, Dimensions, Platform } from 'react-native';
 
 import { TABLET_MIN_SIZE } from '@/styles/dimensions';
 
@@ -14,7 +14,11 @@ import type { HapticPattern, Services } from './services';
 const KEEP_AWAKE_TAG = 'live-logging';
 
 const HAPTIC_PLAYERS: Record<HapticPattern, () => Promise<void>> = {
-    selection: () => Haptics.selectionAsync(),
+    // On Android, selectionAsync runs the motor for 50 ms.
+    selection: () =>
+        Platform.OS === 'android'
+            ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key)
+            : Haptics.selectionAsync(),
     action: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
     goal: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
     undo: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
@@ -43,5 +47,6 @@ export const deviceServices: Services = {
     setLandscapeLock: (isLocked) => ignoreRejection(lockAsync(isLocked ? OrientationLock.LANDSCAPE : getDefaultOrientationLock())),
     setKeepAwake: (isAwake) =>
         ignoreRejection(isAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG)),
+    setColorScheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     DateTimePicker: DeviceDateTimePicker,
 };

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
 import type { KeyValueStorage } from '@/db/keyValueStorage';
+import type { Settings } from '@/domain/schemas/settings';
 
 export type HapticPattern = 'selection' | 'action' | 'goal' | 'undo' | 'error';
 export type SharedFileType = 'png' | 'pdf' | 'zip';
@@ -47,5 +48,7 @@ export interface Services {
     playHaptic: (pattern: HapticPattern) => void;
     setLandscapeLock: (isLocked: boolean) => void;
     setKeepAwake: (isAwake: boolean) => void;
+    /** Makes system controls, such as the keyboard and the date picker, follow the app's theme setting. */
+    setColorScheme: (theme: Settings['theme']) => void;
     DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -14,7 +14,11 @@ export const fontFamilies = {
     condensed: 'BarlowCondensed_700Bold',
 } satisfies Record<string, keyof typeof fontAssets>;
 
-function createTextStyle(fontFamily: string, fontSize: number, lineHeight: number): TextStyle {
+function createTextStyle(
+    fontFamily: string,
+    fontSize: number,
+    lineHeight: number
+): TextStyle & { fontSize: number; lineHeight: number } {
     return { fontFamily, fontSize, lineHeight, fontVariant: ['tabular-nums'] };
 }
 

@@ -15,6 +15,7 @@ export function createFakeServices(storage = new FakeStorage(), languageTags = [
         playHaptic: jest.fn(),
         setLandscapeLock: jest.fn(),
         setKeepAwake: jest.fn(),
+        setColorScheme: jest.fn(),
         DateTimePicker: jest.fn(() => null),
     };
 }

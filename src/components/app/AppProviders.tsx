@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider as StoreProvider } from 'react-redux';
@@ -12,6 +13,7 @@ export function AppProviders({ services, children }: { services: Services; child
     const [store] = useState(() => createStore(services));
     return (
         <GestureHandlerRootView>
+            <StatusBar style="light" />
             <ServicesContext value={services}>
                 <StoreProvider store={store}>
                     <PreferencesProvider>{children}</PreferencesProvider>

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { PaperProvider, type ProviderProps } from 'react-native-paper';
@@ -22,13 +22,17 @@ const PAPER_SETTINGS: ProviderProps['settings'] = {
 
 /** Provides the language, the formatters and the theme chosen in the settings. */
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactElement {
-    const { getLanguageTags } = useServices();
+    const { getLanguageTags, setColorScheme } = useServices();
     const settings = useAppSelector(selectSettings);
     const { customActionTypes } = settings;
 
     const locale = resolveLocale(settings.language, getLanguageTags());
     const i18n = useMemo(() => createI18n(locale), [locale]);
     const formatters = useMemo(() => createFormatters(i18n.t, locale, customActionTypes), [i18n, locale, customActionTypes]);
+
+    useEffect(() => {
+        setColorScheme(settings.theme);
+    }, [setColorScheme, settings.theme]);
 
     const systemScheme = useColorScheme();
     const isDark = (settings.theme === 'system' ? systemScheme : settings.theme) === 'dark';

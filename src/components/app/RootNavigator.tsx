@@ -8,6 +8,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { routes } from '@/navigation/routes';
 import { selectInterruption } from '@/state/clock/clockSlice';
 import { selectIsSaved } from '@/state/storage/storageSlice';
+import { liveColors } from '@/styles/colors';
 import { useAppTheme } from '@/styles/theme';
 
 function useSaveFailureSnackbar(): void {
@@ -39,6 +40,14 @@ export function RootNavigator(): ReactElement {
     useSaveFailureSnackbar();
     useInterruptedMatchRedirect();
     return (
-        <Stack screenOptions={{ headerShown: false, freezeOnBlur: true, contentStyle: { backgroundColor: colors.background } }} />
+        <Stack screenOptions={{ headerShown: false, freezeOnBlur: true, contentStyle: { backgroundColor: colors.background } }}>
+            <Stack.Screen name="index" />
+            {/* A match moves between these screens as its status changes, and the display rotates each time. */}
+            <Stack.Screen
+                name="match/[matchId]/live"
+                options={{ animation: 'fade', gestureEnabled: false, contentStyle: { backgroundColor: liveColors.background } }}
+            />
+            <Stack.Screen name="match/[matchId]/summary" options={{ animation: 'fade' }} />
+        </Stack>
     );
 }

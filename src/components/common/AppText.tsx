@@ -1,18 +1,34 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, useWindowDimensions } from 'react-native';
 
 import type { ColorRole } from '@/styles/colors';
 import { useAppTheme } from '@/styles/theme';
 import { textStyles, type TextVariant } from '@/styles/typography';
 
-export interface AppTextProps extends TextProps {
+export interface AppTextProps extends Omit<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'> {
     variant?: TextVariant;
     tone?: ColorRole;
+    /** Lowers the theme's limit on the system's text size. */
+    maxFontScale?: number;
 }
 
-export function AppText({ variant = 'body', tone = 'text', style, ...textProps }: AppTextProps): ReactElement {
-    const { colors, maxFontScale } = useAppTheme();
+/** Applies the system's text size itself, because Android's maxFontSizeMultiplier does not limit lineHeight. */
+export function AppText({
+    variant = 'body',
+    tone = 'text',
+    maxFontScale = Infinity,
+    style,
+    ...textProps
+}: AppTextProps): ReactElement {
+    const theme = useAppTheme();
+    const scale = Math.min(useWindowDimensions().fontScale, maxFontScale, theme.maxFontScale);
+    const { fontSize, lineHeight } = { ...textStyles[variant], ...StyleSheet.flatten(style) };
+    const scaledSize = { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
     return (
-        <Text maxFontSizeMultiplier={maxFontScale} style={[textStyles[variant], { color: colors[tone] }, style]} {...textProps} />
+        <Text
+            allowFontScaling={false}
+            style={[textStyles[variant], { color: theme.colors[tone] }, style, scaledSize]}
+            {...textProps}
+        />
     );
 }

@@ -15,12 +15,7 @@ export function BrandLogo({ size = 32 }: { size?: number }): ReactElement {
                     <Circle key={`${x},${y}`} cx={x} cy={y} r={BRAND_MARK.dotRadius} fill={color} />
                 ))}
             </Svg>
-            <AppText
-                variant="headline"
-                tone="onHeader"
-                allowFontScaling={false}
-                style={{ fontSize: size, lineHeight: size * 1.25 }}
-            >
+            <AppText variant="headline" tone="onHeader" maxFontScale={1} style={{ fontSize: size, lineHeight: size * 1.25 }}>
                 {APP_NAME}
             </AppText>
         </View>

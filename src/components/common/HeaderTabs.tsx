@@ -25,7 +25,7 @@ export function HeaderTabs<Tab extends string>({ label, choices, value, onChange
                             variant="subtitle"
                             tone={isSelected ? 'onHeader' : 'onHeaderMuted'}
                             numberOfLines={1}
-                            maxFontSizeMultiplier={1.25}
+                            maxFontScale={1.25}
                         >
                             {tab.label}
                         </AppText>

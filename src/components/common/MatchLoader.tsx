@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Match, MatchDocument } from '@/domain/schemas/match';
 import type { SquadDocument } from '@/domain/schemas/squad';
 import { useDeleteMatch } from '@/hooks/useDeleteMatch';
+import { useLastDefined } from '@/hooks/useLastDefined';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { getMatchRoute, navigateBack } from '@/navigation/routes';
 import { selectMatchDocument, selectMatchFailure } from '@/state/matches/matchSelectors';
@@ -31,7 +32,7 @@ interface MatchLoaderProps {
 /** Loads the match of the route's matchId and renders children, or its loading, error or not-found state. */
 export function MatchLoader({ statuses, children }: MatchLoaderProps): ReactElement {
     const { matchId } = useLocalSearchParams<{ matchId: string }>();
-    const listedMatch = useAppSelector((state) => selectListedMatch(state, matchId));
+    const listedMatch = useLastDefined(useAppSelector((state) => selectListedMatch(state, matchId)));
     const squadDocument = useAppSelector((state) => listedMatch && selectSquadDocument(state, listedMatch.squadId));
     const document = useAppSelector((state) => selectMatchDocument(state, matchId));
     if (!listedMatch || !squadDocument) {

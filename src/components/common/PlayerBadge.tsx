@@ -21,7 +21,7 @@ export function PlayerBadge({ player, size = 36, isHighlighted = false }: Player
             <AppText
                 variant="number"
                 tone={isHighlighted ? 'onAccent' : 'onHeader'}
-                allowFontScaling={false}
+                maxFontScale={1}
                 style={{ fontSize: size * 0.55, lineHeight: size * 0.68 }}
             >
                 {getShirtLabel(player)}

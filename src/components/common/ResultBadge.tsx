@@ -17,7 +17,7 @@ export function ResultBadge({ score }: { score: Score }): ReactElement {
             aria-label={t(`common.results.${result}`)}
             style={[styles.badge, { backgroundColor: resultColors[result] }]}
         >
-            <AppText variant="labelSmall" tone="onColor" allowFontScaling={false}>
+            <AppText variant="labelSmall" tone="onColor" maxFontScale={1}>
                 {t(`common.resultLetters.${result}`)}
             </AppText>
         </View>

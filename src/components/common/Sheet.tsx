@@ -1,14 +1,14 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentColumnStyle, spacing } from '@/styles/dimensions';
-import { useAppTheme } from '@/styles/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ModalSurface } from './ModalSurface';
 
 export interface SheetProps {
     title: string;
@@ -19,18 +19,16 @@ export interface SheetProps {
 /** A bottom sheet, visible while mounted. Its children see the app-wide contexts, but none that a screen provides. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     const { t } = useTranslation();
-    const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
     const maxHeight = useWindowDimensions().height * 0.7;
-    useEffect(() => Keyboard.dismiss(), []);
     return (
         <Portal>
-            <Modal
-                visible
+            <ModalSurface
+                maxWidth={contentColumnStyle.maxWidth}
                 onDismiss={onClose}
                 overlayAccessibilityLabel={t('common.cancel')}
                 style={styles.modal}
-                contentContainerStyle={[styles.sheet, { backgroundColor: colors.surface }]}
+                contentContainerStyle={styles.sheet}
             >
                 <View style={styles.heading}>
                     <AppText variant="title" role="heading" numberOfLines={2} style={styles.title}>
@@ -44,14 +42,14 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
                 >
                     {children}
                 </ScrollView>
-            </Modal>
+            </ModalSurface>
         </Portal>
     );
 }
 
 const styles = StyleSheet.create({
     modal: { justifyContent: 'flex-end', marginBottom: 0 },
-    sheet: { ...contentColumnStyle, borderTopLeftRadius: 20, borderTopRightRadius: 20 },
+    sheet: { borderTopLeftRadius: 20, borderTopRightRadius: 20 },
     heading: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -53,7 +53,7 @@ export function LoadingView({ message }: { message?: string }): ReactElement {
     const { colors } = useAppTheme();
     return (
         <View style={styles.container}>
-            <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />
+            <ActivityIndicator size="large" color={colors.primary} accessibilityLabel={t('common.loading')} />
             <AppText tone="muted">{message ?? t('common.loading')}</AppText>
         </View>
     );

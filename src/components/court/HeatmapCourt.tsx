@@ -38,7 +38,7 @@ export function HeatmapCourt({ heatmap, view = 'all' }: HeatmapProps): ReactElem
             <CourtAnchor key={`${cell.column},${cell.row}`} location={getCellCenter(cell)}>
                 <AppText
                     variant="bodyStrong"
-                    allowFontScaling={false}
+                    maxFontScale={1}
                     testID="heatmap-cell"
                     style={[styles.value, { color: text, backgroundColor: fill }]}
                 >

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { decodeFieldMessage } from '@/domain/forms/fieldSchemas';
 import { spacing } from '@/styles/dimensions';
 
+import { AlertText } from '../common/AlertText';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
@@ -38,9 +39,9 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
             {message && (
                 <View style={styles.error}>
                     <Icon name="alert-circle" size={16} tone="negative" />
-                    <AppText variant="caption" tone="negative" role="alert" style={styles.errorText}>
+                    <AlertText variant="caption" tone="negative" style={styles.errorText}>
                         {t(message.key, { ...message.values, defaultValue: message.key })}
-                    </AppText>
+                    </AlertText>
                 </View>
             )}
             {!message && hint !== undefined && (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { NumberRange } from '@/domain/schemas/fields';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radius } from '@/styles/dimensions';
 import { useAppTheme } from '@/styles/theme';
 
@@ -22,6 +23,7 @@ export function StepperField<Input extends FieldValues, Output>({
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { value, onChange } = useController({ control, name }).field;
+    useAnnouncement(String(value), String(value));
     const buttonStyle = [styles.button, { backgroundColor: colors.control }];
     return (
         <FieldFrame label={label} hint={hint}>
@@ -33,7 +35,7 @@ export function StepperField<Input extends FieldValues, Output>({
                     style={buttonStyle}
                     onPress={() => onChange(value - 1)}
                 />
-                <AppText variant="number" aria-live="polite" style={styles.value}>
+                <AppText variant="number" style={styles.value}>
                     {value}
                 </AppText>
                 <IconButton

@@ -40,6 +40,8 @@ export function TextField<Input extends FieldValues, Output>({
                         aria-label={label}
                         value={value}
                         error={error !== undefined}
+                        // iOS scrolls a focused multiline field into view only when the field itself does not scroll.
+                        scrollEnabled={!inputProps.multiline}
                         autoCorrect={inputProps.multiline === true}
                         maxFontSizeMultiplier={maxFontScale}
                         outlineColor={colors.inputOutline}

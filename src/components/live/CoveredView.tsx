@@ -4,6 +4,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { liveColors } from '@/styles/colors';
 import { radius, spacing } from '@/styles/dimensions';
 
+import { InertView } from '../common/InertView';
+
 interface CoveredViewProps {
     /** When truthy, drawn over children on an opaque surface. */
     cover: ReactNode;
@@ -16,14 +18,9 @@ export function CoveredView({ cover, contentStyle, children }: CoveredViewProps)
     const isCovered = Boolean(cover);
     return (
         <View style={styles.fill}>
-            <View
-                collapsable={false}
-                accessibilityElementsHidden={isCovered}
-                importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
-                style={[styles.fill, contentStyle, isCovered && styles.coveredContent]}
-            >
+            <InertView isInert={isCovered} style={contentStyle}>
                 {children}
-            </View>
+            </InertView>
             {isCovered && (
                 <View collapsable={false} style={[StyleSheet.absoluteFill, styles.cover]}>
                     {cover}
@@ -35,6 +32,5 @@ export function CoveredView({ cover, contentStyle, children }: CoveredViewProps)
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    coveredContent: { pointerEvents: 'none' },
     cover: { padding: spacing.xs, gap: spacing.xs, borderRadius: radius.control, backgroundColor: liveColors.surface },
 });

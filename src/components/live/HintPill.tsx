@@ -5,7 +5,7 @@ import { actionColors, liveColors } from '@/styles/colors';
 import { radius, spacing } from '@/styles/dimensions';
 
 import { useLiveLayout } from './liveLayout';
-import { AppText } from '../common/AppText';
+import { AlertText } from '../common/AlertText';
 
 const EMPHASIS_COLORS = {
     question: { backgroundColor: liveColors.accent, color: liveColors.onAccent },
@@ -25,15 +25,9 @@ export function HintPill({ text, emphasis }: Hint): ReactElement {
     return (
         <View style={styles.frame}>
             <View style={[styles.pill, { backgroundColor }]}>
-                <AppText
-                    variant={isTablet ? 'title' : 'label'}
-                    role="alert"
-                    aria-live="polite"
-                    numberOfLines={2}
-                    style={[styles.text, { color }]}
-                >
+                <AlertText variant={isTablet ? 'title' : 'label'} numberOfLines={2} style={[styles.text, { color }]}>
                     {text}
-                </AppText>
+                </AlertText>
             </View>
         </View>
     );

@@ -48,7 +48,7 @@ export function LiveButton({
                     variant={isTablet ? 'title' : phoneVariant}
                     tone={contentTone}
                     numberOfLines={2}
-                    allowFontScaling={!isNarrowCell}
+                    maxFontScale={isNarrowCell ? 1 : undefined}
                     style={styles.label}
                 >
                     {label}

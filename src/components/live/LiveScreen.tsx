@@ -1,4 +1,4 @@
-import { Stack, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { memo, type ReactElement, type ReactNode, useCallback, useEffect } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
@@ -25,7 +25,6 @@ export const LiveScreen = memo(function LiveScreen({ matchId }: { matchId: strin
 
     return (
         <ThemeProvider theme={liveTheme}>
-            <Stack.Screen options={{ gestureEnabled: false }} />
             <LiveMatchProvider matchId={matchId}>
                 <View style={[styles.screen, { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}>
                     <Scoreboard />

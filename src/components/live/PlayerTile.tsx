@@ -56,7 +56,7 @@ export function PlayerTile({
             {...touchableProps}
         >
             <View style={styles.numberRow}>
-                <AppText variant={isCompact ? 'number' : regularNumberVariant} tone={tone} allowFontScaling={false}>
+                <AppText variant={isCompact ? 'number' : regularNumberVariant} tone={tone} maxFontScale={1}>
                     {getShirtLabel(participant)}
                 </AppText>
                 {isCompact && time}

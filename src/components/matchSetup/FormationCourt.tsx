@@ -49,11 +49,11 @@ export function FormationCourt({ starters, goalkeeperId, onPickGoalkeeper }: For
                         onPress={() => onPickGoalkeeper(player.id)}
                     >
                         <View style={[styles.marker, { backgroundColor: isGoal ? fixedColors.onHeader : fixedColors.accent }]}>
-                            <AppText variant="numberSmall" tone="onAccent" allowFontScaling={false}>
+                            <AppText variant="numberSmall" tone="onAccent" maxFontScale={1}>
                                 {getShirtLabel(player)}
                             </AppText>
                         </View>
-                        <AppText variant="labelSmall" tone="onColor" numberOfLines={1} allowFontScaling={false}>
+                        <AppText variant="labelSmall" tone="onColor" numberOfLines={1} maxFontScale={1}>
                             {getShortName(player.name, names)}
                         </AppText>
                     </Touchable>

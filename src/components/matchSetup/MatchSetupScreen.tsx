@@ -21,8 +21,8 @@ import { spacing } from '@/styles/dimensions';
 import { AthleteStartPicker } from './AthleteStartPicker';
 import { LineupPicker } from './LineupPicker';
 import { MatchDetailsCard } from './MatchDetailsCard';
+import { AlertText } from '../common/AlertText';
 import { AppButton } from '../common/AppButton';
-import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
@@ -64,9 +64,9 @@ export function MatchSetupScreen({ squadDocument, draft }: { squadDocument: Squa
     const footer = (
         <>
             {lineupProblem && (
-                <AppText variant="label" tone="warning" aria-live="polite" style={styles.problem}>
+                <AlertText variant="label" tone="warning" style={styles.problem}>
                     {t(`squad.lineup.problems.${lineupProblem}`, { count: TEAM_SLOT_COUNT - selection.starterIds.length })}
-                </AppText>
+                </AlertText>
             )}
             <View style={styles.buttons}>
                 <AppButton

@@ -68,7 +68,7 @@ export function KpiTableCard({ performance, isPlayer, getTotalTestID }: KpiTable
 }
 
 function Cell(textProps: AppTextProps): ReactElement {
-    return <AppText numberOfLines={1} maxFontSizeMultiplier={1.15} {...textProps} />;
+    return <AppText numberOfLines={1} maxFontScale={1.15} {...textProps} />;
 }
 
 const styles = StyleSheet.create({

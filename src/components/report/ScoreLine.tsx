@@ -26,7 +26,7 @@ export function ScoreLine({ match, squad, caption, maxCaptionLineCount = 2 }: Sc
         <View>
             <View accessible style={styles.row}>
                 <TeamName name={getTeamName(squad)} />
-                <AppText variant="hero" tone="onHeader" testID="score" maxFontSizeMultiplier={1} style={styles.score}>
+                <AppText variant="hero" tone="onHeader" testID="score" maxFontScale={1} style={styles.score}>
                     {formatScore(match)}
                 </AppText>
                 <TeamName name={match.opponent} />
@@ -46,7 +46,7 @@ function TeamName({ name }: { name: string }): ReactElement {
             variant={name.length > MAX_LARGE_NAME_LENGTH ? 'labelSmall' : 'subtitle'}
             tone="onHeader"
             numberOfLines={4}
-            maxFontSizeMultiplier={1.2}
+            maxFontScale={1.2}
             style={styles.name}
         >
             {name}

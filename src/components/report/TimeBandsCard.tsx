@@ -58,7 +58,7 @@ export function TimeBandsCard({ report }: { report: MatchReport }): ReactElement
 
 function BarCount({ count }: { count: number }): ReactElement | null {
     return count === 0 ? null : (
-        <AppText variant="footnote" tone="muted" allowFontScaling={false} style={styles.count}>
+        <AppText variant="footnote" tone="muted" maxFontScale={1} style={styles.count}>
             {count}
         </AppText>
     );

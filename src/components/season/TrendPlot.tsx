@@ -105,7 +105,7 @@ export function TrendPlot({
 
 function AxisLabel({ style, children }: AppTextProps): ReactElement {
     return (
-        <AppText variant="footnote" tone="muted" allowFontScaling={false} numberOfLines={1} style={[styles.label, style]}>
+        <AppText variant="footnote" tone="muted" maxFontScale={1} numberOfLines={1} style={[styles.label, style]}>
             {children}
         </AppText>
     );

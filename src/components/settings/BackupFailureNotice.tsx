@@ -1,9 +1,9 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { MAX_BACKUP_MEGABYTES } from '@/db/backupArchive';
 import type { BackupErrorCode } from '@/domain/backup/backupError';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { joinDetails } from '@/i18n/formatters';
 
 import type { BackupStep } from './useBackupStatus';
@@ -18,9 +18,6 @@ export function BackupFailureNotice({ step, code }: { step: BackupStep; code: Ba
         ? t(`settings.failures.causes.${code}`, { megabytes: MAX_BACKUP_MEGABYTES })
         : t(`settings.failures.${FAILURE_KEYS[step]}.message`);
 
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(joinDetails([title, message]));
-    }, [title, message]);
-
+    useAnnouncement(joinDetails([title, message]));
     return <Notice icon="file-alert-outline" title={title} message={message} actions={[]} />;
 }

@@ -22,7 +22,7 @@ export function BackupProgressDialog({ step, fraction }: { step: BackupStep; fra
             <DialogFrame title={title} message={t('settings.progress.message')}>
                 <View style={styles.indicator}>
                     {fraction === null ? (
-                        <ActivityIndicator size="large" color={colors.primary} aria-label={title} />
+                        <ActivityIndicator size="large" color={colors.primary} accessibilityLabel={title} />
                     ) : (
                         <ProgressBar fraction={fraction} label={title} />
                     )}

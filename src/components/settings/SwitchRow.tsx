@@ -24,7 +24,7 @@ export function SwitchRow({ icon, title, description, isOn, onChange }: SwitchRo
             title={title}
             description={description}
             leading={<IconTile icon={icon} />}
-            trailing={<Switch aria-label={title} value={isOn} onValueChange={onChange} />}
+            trailing={<Switch accessibilityLabel={title} value={isOn} onValueChange={onChange} />}
             onPress={() => onChange(!isOn)}
         />
     );

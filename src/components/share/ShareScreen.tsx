@@ -1,12 +1,13 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/styles/dimensions';
 
 import { ImagePreview } from './ImagePreview';
 import { useFileSharing } from './useFileSharing';
+import { AlertText } from '../common/AlertText';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { Screen } from '../common/Screen';
@@ -31,12 +32,6 @@ export function ShareScreen({ title, hint, fileBaseName, imageCaption, createPdf
     const previewRef = useRef<View>(null);
     const failureMessage = failedType && t(`share.failures.${failedType}`);
 
-    useEffect(() => {
-        if (failureMessage) {
-            AccessibilityInfo.announceForAccessibility(failureMessage);
-        }
-    }, [failureMessage]);
-
     async function captureImage(): Promise<string> {
         if (!previewRef.current) {
             throw new Error('previewRef is not attached to a mounted view');
@@ -47,9 +42,9 @@ export function ShareScreen({ title, hint, fileBaseName, imageCaption, createPdf
     const footer = (
         <>
             {failureMessage !== null && (
-                <AppText variant="label" tone="negative" role="alert">
+                <AlertText variant="label" tone="negative">
                     {failureMessage}
-                </AppText>
+                </AlertText>
             )}
             <View style={styles.buttons}>
                 {createPdf && (

@@ -45,7 +45,7 @@ function AthleteCard(): ReactElement {
     const lines = athlete.position === 'goalkeeper' ? GOALKEEPER_LINES : OUTFIELD_LINES;
     return (
         <View accessible testID={`player-${athlete.number}`} style={styles.card}>
-            <AppText variant={isTablet ? 'hero' : 'display'} tone="accent" allowFontScaling={false} style={styles.shirtNumber}>
+            <AppText variant={isTablet ? 'hero' : 'display'} tone="accent" maxFontScale={1} style={styles.shirtNumber}>
                 {getShirtLabel(athlete)}
             </AppText>
             <View style={styles.numbers}>

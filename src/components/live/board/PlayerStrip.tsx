@@ -68,7 +68,7 @@ function ContributionCount({ icon, count, tone }: { icon: IconName; count: numbe
     return (
         <View style={styles.count}>
             <Icon name={icon} size={isTablet ? 12 : 8} tone={tone} />
-            <AppText variant={isTablet ? 'title' : 'labelSmall'} tone={tone} allowFontScaling={false}>
+            <AppText variant={isTablet ? 'title' : 'labelSmall'} tone={tone} maxFontScale={1}>
                 {count}
             </AppText>
         </View>

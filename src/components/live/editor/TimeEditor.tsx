@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { MatchTime } from '@/domain/match/entries';
 import { clampToPlayedTime, listPlayedPeriods } from '@/domain/match/matchTime';
 import { formatClock } from '@/domain/time';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch } from '@/hooks/useStore';
 import { selectMatch } from '@/state/live/liveSelectors';
@@ -33,6 +34,7 @@ export function TimeEditor({ time: { period, clockMs }, onChange }: TimeEditorPr
     const { getPeriodLabel } = useFormatters();
     const clampTime = usePlayedTimeClamp();
     const match = useLiveSelector(selectMatch);
+    useAnnouncement(formatClock(clockMs));
     const periods = listPlayedPeriods(match).map((value) => ({ value, label: getPeriodLabel(match, value) }));
     return (
         <>
@@ -45,7 +47,7 @@ export function TimeEditor({ time: { period, clockMs }, onChange }: TimeEditorPr
                 />
             )}
             <View style={styles.reading}>
-                <AppText variant="clock" tone="accent" allowFontScaling={false} aria-live="polite">
+                <AppText variant="clock" tone="accent" maxFontScale={1}>
                     {formatClock(clockMs)}
                 </AppText>
             </View>

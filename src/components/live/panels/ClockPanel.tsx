@@ -87,7 +87,7 @@ function ClockReading({
 }): ReactElement {
     return (
         <View accessible style={styles.reading}>
-            <RunningTime variant="clock" allowFontScaling={false} {...timeProps} />
+            <RunningTime variant="clock" maxFontScale={1} {...timeProps} />
             <AppText tone="muted">{label}</AppText>
         </View>
     );

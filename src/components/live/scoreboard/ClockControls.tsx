@@ -42,7 +42,7 @@ export function ClockControls(): ReactElement {
                     selectDurationMs={selectClockMs}
                     variant={isTablet ? 'hero' : 'display'}
                     tone={isRunning ? 'accent' : 'muted'}
-                    allowFontScaling={false}
+                    maxFontScale={1}
                     testID="clock"
                     style={[styles.time, isTablet && styles.tabletTime]}
                 />

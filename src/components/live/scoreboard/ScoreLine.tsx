@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatScore } from '@/domain/match/score';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
 import { selectMatch } from '@/state/live/liveSelectors';
 import { selectSquadDocument } from '@/state/squads/squadSelectors';
@@ -19,6 +20,7 @@ export function ScoreLine(): ReactElement {
     const score = useLiveSelector((state, matchId) => formatScore(selectMatch(state, matchId)));
     const opponent = useLiveSelector((state, matchId) => selectMatch(state, matchId).opponent);
     const squad = useLiveSelector((state, matchId) => selectSquadDocument(state, selectMatch(state, matchId).squadId)?.squad);
+    useAnnouncement(score, score);
     const nameVariant = isTablet ? 'title' : 'label';
     return (
         <View style={styles.line}>
@@ -28,13 +30,7 @@ export function ScoreLine(): ReactElement {
                 </AppText>
                 {mode === 'team' && <FoulDots actionTypeId="foul_committed" />}
             </View>
-            <AppText
-                variant={isTablet ? 'hero' : 'display'}
-                allowFontScaling={false}
-                aria-live="polite"
-                testID="score"
-                style={styles.score}
-            >
+            <AppText variant={isTablet ? 'hero' : 'display'} maxFontScale={1} testID="score" style={styles.score}>
                 {score}
             </AppText>
             <View style={styles.side}>

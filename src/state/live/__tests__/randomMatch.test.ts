@@ -1,5 +1,5 @@
 import { groups } from 'd3-array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SHOT_OUTCOMES } from '@/domain/actionTypes';
 import { assertMatchIntegrity } from '@/domain/backup/integrity';
