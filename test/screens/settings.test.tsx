@@ -80,7 +80,7 @@ describe('Custom actions', () => {
 
         await pressButton('Add action');
         await enterText('Name', '  Key pass ');
-        fireEvent(screen.getByRole('switch', { name: 'Counts as effective' }), 'valueChange', true);
+        fireEvent(screen.getByLabelText('Counts as effective'), 'valueChange', true);
         await advanceTime(0);
         await pressButton('Save');
 
