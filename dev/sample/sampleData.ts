@@ -110,7 +110,7 @@ export function simulateSeason(document: SquadDocument, profile: SquadProfile, l
 export function createSampleData(
     nowMs: number,
     profiles: SquadProfile[] = [TEAM_PROFILE, ATHLETE_PROFILE],
-    seed: number = 5
+    seed: number = 9
 ): AppData {
     const random = createRandom(seed);
     const lastKickoff = set(previousSaturday(nowMs), { hours: 10, minutes: 30, seconds: 0, milliseconds: 0 });

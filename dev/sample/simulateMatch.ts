@@ -30,14 +30,14 @@ const ACTION_PROFILES: ActionProfile[] = [
         actionTypeId: 'recovery',
         actor: 'outfield',
         weights: { team: 38, single: 26 },
-        xRange: [0, 0.9],
+        xRange: [0.08, 0.72],
         typicalPosition: 'defender',
     },
-    { actionTypeId: 'loss', actor: 'outfield', weights: { team: 34, single: 20 }, xRange: [0.1, 1], typicalPosition: 'winger' },
-    { actionTypeId: 'shot', actor: 'outfield', weights: { team: 24, single: 16 }, xRange: [0.55, 1], typicalPosition: 'winger' },
-    { actionTypeId: 'goal', actor: 'outfield', weights: { team: 4.5, single: 4 }, xRange: [0.72, 1], typicalPosition: 'pivot' },
+    { actionTypeId: 'loss', actor: 'outfield', weights: { team: 34, single: 20 }, xRange: [0.2, 0.9], typicalPosition: 'winger' },
+    { actionTypeId: 'shot', actor: 'outfield', weights: { team: 24, single: 16 }, xRange: [0.6, 0.92], typicalPosition: 'winger' },
+    { actionTypeId: 'goal', actor: 'outfield', weights: { team: 4.5, single: 4 }, xRange: [0.74, 0.97], typicalPosition: 'pivot' },
     { actionTypeId: 'foul_won', actor: 'outfield', weights: { team: 6, single: 5 }, xRange: [0.3, 0.95], typicalPosition: 'pivot' },
-    { actionTypeId: 'foul_committed', actor: 'outfield', weights: { team: 6, single: 3 }, xRange: [0.1, 0.8] },
+    { actionTypeId: 'foul_committed', actor: 'outfield', weights: { team: 4.5, single: 3 }, xRange: [0.1, 0.8] },
     { actionTypeId: 'yellow_card', actor: 'outfield', weights: { team: 0.6, single: 0.2 }, xRange: [0, 1] },
     { actionTypeId: 'save', actor: 'goalkeeper', weights: { team: 9, single: 9 }, xRange: [0, 0.1] },
     { actionTypeId: 'goal_conceded', actor: 'nobody', weights: { team: 3, single: 5 }, xRange: [0, 1] },
@@ -68,7 +68,7 @@ function listActorIds(profile: ActionProfile, lineup: Lineup): (string | null)[]
 
 /** editEvent drops the details that the action type cannot have. */
 function pickDetails(event: MatchEvent, profile: ActionProfile, lineup: Lineup, random: Random): Partial<EventDetails> {
-    const x = (random.getNumber(...profile.xRange) + random.getNumber(...profile.xRange)) / 2;
+    const x = random.getNumber(...profile.xRange);
     const y = profile.actor === 'goalkeeper' ? random.getNumber(0.4, 0.6) : random.getNumber(0, 0.7) + random.getNumber(0, 0.3);
     const teammateIds = getOutfieldPlayerIds(lineup).filter((playerId) => playerId !== event.playerId);
     return {
@@ -125,7 +125,7 @@ export function simulatePlay(source: MatchDocument, untilMs: number, options: Si
             createId: random.createId,
         };
         document = { ...document, match: { ...document.match, clockMs } };
-        if (clockMs >= substitutionMs) {
+        if (clockMs >= substitutionMs && clockMs < periods[0].plannedMs - 2 * MINUTE_MS) {
             document = simulateSubstitution(document, options, context);
             substitutionMs += random.getNumber(3, 5) * MINUTE_MS;
         }
