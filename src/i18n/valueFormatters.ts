@@ -4,8 +4,9 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { pt } from 'date-fns/locale/pt';
 import { ptBR } from 'date-fns/locale/pt-BR';
 
-import { computeMetric, getMetric } from '@/domain/stats/metrics';
+import { getMetric } from '@/domain/stats/metrics';
 import type { StatTotals } from '@/domain/stats/totals';
+import { computeMetricOnBasis, isRate, type ValueBasis } from '@/domain/stats/valueBasis';
 
 import type { AppLocale } from './createI18n';
 
@@ -21,8 +22,8 @@ export interface ValueFormatters {
     formatNumber: (value: number, fractionDigits?: 0 | 1 | 2) => string;
     /** Pass 1 as fractionDigits for a rate or a mean. A percentage is always a whole number. */
     formatMetricValue: (metricId: string, value: number | null, fractionDigits?: 0 | 1 | 2) => string;
-    /** Computes and formats the metric of totals. */
-    formatMetric: (metricId: string, totals: StatTotals) => string;
+    /** Computes and formats the metric of totals. basis defaults to "total". A rate has one decimal. */
+    formatMetric: (metricId: string, totals: StatTotals | null, basis?: ValueBasis) => string;
 }
 
 export function createValueFormatters(locale: AppLocale): ValueFormatters {
@@ -53,6 +54,7 @@ export function createValueFormatters(locale: AppLocale): ValueFormatters {
         formatDate: (date, pattern) => format(date, DATE_PATTERNS[pattern], { locale: DATE_LOCALES[locale] }),
         formatNumber: (value, fractionDigits = 0) => formatWithSign(value, fractionDigits, ''),
         formatMetricValue,
-        formatMetric: (metricId, totals) => formatMetricValue(metricId, computeMetric(metricId, totals)),
+        formatMetric: (metricId, totals, basis = 'total') =>
+            formatMetricValue(metricId, computeMetricOnBasis(metricId, basis, totals), isRate(metricId, basis) ? 1 : 0),
     };
 }

@@ -6,7 +6,7 @@ import { listHeadlineMetricIds } from '@/domain/report/reportMetrics';
 import type { Squad } from '@/domain/schemas/squad';
 import { getMetric, hasRate } from '@/domain/stats/metrics';
 import type { StatTotals } from '@/domain/stats/totals';
-import { buildKpiTable, formatRate } from '@/i18n/reportText/kpiTable';
+import { buildKpiTable } from '@/i18n/reportText/kpiTable';
 import type { Localizer } from '@/i18n/reportText/localizer';
 import {
     describeKeyEvent,
@@ -69,7 +69,7 @@ export function renderKpiTable(localizer: Localizer, report: MatchReport): Marku
             <th colspan="${headings.length}">${title}</th>
         </tr>`,
         ...rows.map(({ metricId, label, periodValues, total }) => {
-            const rate = hasRate(getMetric(metricId)) ? formatRate(localizer, metricId, report.totals) : '';
+            const rate = hasRate(getMetric(metricId)) ? localizer.formatMetric(metricId, report.totals, 'per40') : '';
             return renderRow(label, [...periodValues, html`<b>${total}</b>`, rate]);
         }),
     ]);

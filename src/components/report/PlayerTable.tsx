@@ -4,9 +4,8 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import type { Participant } from '@/domain/match/participants';
 import type { MatchReport } from '@/domain/report/matchReport';
-import { listPlayerTableMetricIds, type PlayerOrder, sortPlayers, type ValueBasis } from '@/domain/report/reportMetrics';
+import { listPlayerTableMetricIds, type PlayerOrder, sortPlayers } from '@/domain/report/reportMetrics';
 import type { StatTotals } from '@/domain/stats/totals';
-import { formatRate } from '@/i18n/reportText/kpiTable';
 import { routes } from '@/navigation/routes';
 import { MIN_TARGET_SIZE, spacing } from '@/styles/dimensions';
 import { useAppTheme } from '@/styles/theme';
@@ -19,14 +18,14 @@ import { Card } from '../common/Card';
 import { PlayerBadge } from '../common/PlayerBadge';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Touchable } from '../common/Touchable';
+import type { ValueBasis } from '@/domain/stats/valueBasis';
 
 const HEADING_CHARACTER_WIDTH = 6.5;
 const SHIRT_NUMBER_ORDER: PlayerOrder = { metricId: null, isAscending: true };
 
 /** Every metric of every player. The names stay in place while the columns scroll, so all rows share one fixed height. */
 export function PlayerTable({ report }: { report: MatchReport }): ReactElement {
-    const localizer = useLocalizer();
-    const { t, formatMetric, getMetricLabel, getShortMetricLabel } = localizer;
+    const { t, formatMetric, getMetricLabel, getShortMetricLabel } = useLocalizer();
     const { colors, maxFontScale } = useAppTheme();
     const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
     const [basis, setBasis] = useState<ValueBasis>('total');
@@ -43,13 +42,9 @@ export function PlayerTable({ report }: { report: MatchReport }): ReactElement {
         router.navigate(routes.contribution(report.match.id, id));
     }
 
-    function formatValue(metricId: string, totals: StatTotals): string {
-        return basis === 'rate' ? formatRate(localizer, metricId, totals) : formatMetric(metricId, totals);
-    }
-
     /** An undefined participant renders the team's row. */
     function renderValueRow(totals: StatTotals, participant?: Participant): ReactElement {
-        const values = columns.map(({ metricId }) => formatValue(metricId, totals));
+        const values = columns.map(({ metricId }) => formatMetric(metricId, totals, basis));
         const spokenValues = columns.map(({ spokenLabel }, index) => `${spokenLabel} ${values[index]}`);
         const label = `${participant?.shortName ?? t('report.table.team')}: ${spokenValues.join(', ')}`;
         const cells = columns.map(({ metricId, width }, index) => (
@@ -80,7 +75,7 @@ export function PlayerTable({ report }: { report: MatchReport }): ReactElement {
                 label={t('report.table.basis')}
                 choices={[
                     { value: 'total', label: t('report.table.totals') },
-                    { value: 'rate', label: t('report.kpis.ratesTitle'), testID: 'basis-rate' },
+                    { value: 'per40', label: t('report.kpis.ratesTitle'), testID: 'basis-rate' },
                 ]}
                 value={basis}
                 onChange={setBasis}

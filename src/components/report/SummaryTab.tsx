@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import type { MatchReport } from '@/domain/report/matchReport';
 import { listHeadlineMetricIds } from '@/domain/report/reportMetrics';
 import type { BuiltInMetricId } from '@/domain/stats/metrics';
-import { formatRate } from '@/i18n/reportText/kpiTable';
 import { formatSummary, formatTeamGoalNote } from '@/i18n/reportText/matchText';
 
 import { ContributionCard } from './ContributionCards';
@@ -26,7 +25,7 @@ const RATE_COLUMNS: BuiltInMetricId[][] = [
 
 export function SummaryTab({ report }: { report: MatchReport }): ReactElement {
     const localizer = useLocalizer();
-    const { t, formatMinutes } = localizer;
+    const { t, formatMetric, formatMinutes } = localizer;
     const { totals, athlete } = report;
     const headlineMetricIds: string[] = listHeadlineMetricIds(report);
     return (
@@ -51,7 +50,7 @@ export function SummaryTab({ report }: { report: MatchReport }): ReactElement {
             >
                 <MetricGrid
                     columns={RATE_COLUMNS}
-                    formatValue={(metricId) => formatRate(localizer, metricId, totals)}
+                    formatValue={(metricId) => formatMetric(metricId, totals, 'per40')}
                     testIDPrefix="rate"
                 />
             </Card>

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SquadDocument } from '@/domain/schemas/squad';
 import { COMPARED_MATCH_COUNT, getDefaultComparison, replaceComparedMatch } from '@/domain/season/comparison';
-import { findPlayedTotals, type ValueBasis } from '@/domain/season/seasonMatches';
+import { findPlayedTotals } from '@/domain/season/seasonMatches';
 import { findSubjectId } from '@/domain/season/subject';
+import type { ValueBasis } from '@/domain/stats/valueBasis';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/i18n/formatters';
 import { routes } from '@/navigation/routes';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { findBetterIndex } from '@/domain/season/comparison';
-import { computeValue, isRate, type ValueBasis } from '@/domain/season/seasonMatches';
 import type { Metric } from '@/domain/stats/metrics';
 import type { StatTotals } from '@/domain/stats/totals';
+import { computeMetricOnBasis, type ValueBasis } from '@/domain/stats/valueBasis';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/i18n/formatters';
 import { radius, spacing } from '@/styles/dimensions';
@@ -35,10 +35,10 @@ export function ComparisonTable(tableProps: ComparisonTableProps): ReactElement[
 
 function ComparisonRow({ metric, opponents, totals, basis }: ComparisonTableProps & { metric: Metric }): ReactElement {
     const { t } = useTranslation();
-    const { formatMetricValue, getMetricLabel } = useFormatters();
+    const { formatMetric, getMetricLabel } = useFormatters();
     const label = getMetricLabel(metric.id);
-    const values = totals.map((sideTotals) => computeValue(metric.id, basis, sideTotals));
-    const texts = values.map((value) => formatMetricValue(metric.id, value, isRate(metric.id, basis) ? 1 : 0));
+    const values = totals.map((sideTotals) => computeMetricOnBasis(metric.id, basis, sideTotals));
+    const texts = totals.map((sideTotals) => formatMetric(metric.id, sideTotals, basis));
     // Two values that round to the same text read as a tie.
     const betterIndex = texts[0] === texts[1] ? null : findBetterIndex(metric, values);
     const sideSummaries = texts.map((value, index) =>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SquadDocument } from '@/domain/schemas/squad';
-import { VALUE_BASES, type ValueBasis } from '@/domain/season/seasonMatches';
+import { VALUE_BASES, type ValueBasis } from '@/domain/stats/valueBasis';
 
 import { useMetricChoices, useSubjectChoices } from './useChoices';
 import type { ChoiceProps } from '../common/choice';

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import type { ImprovementGoal } from '@/domain/schemas/squad';
-import { isRate } from '@/domain/season/seasonMatches';
 import type { Trend, TrendQuery } from '@/domain/season/trend';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/i18n/formatters';
@@ -19,6 +18,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { MatchRow } from '../common/MatchRow';
+import { isRate } from '@/domain/stats/valueBasis';
 
 interface TrendCardProps {
     query: TrendQuery;

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { listGoals } from '@/domain/season/improvementGoals';
-import { isRate } from '@/domain/season/seasonMatches';
 import { buildTrend, type TrendQuery } from '@/domain/season/trend';
 import { getMetric, hasRate } from '@/domain/stats/metrics';
+import { isRate } from '@/domain/stats/valueBasis';
 
 import { ChipScroller } from './ChipScroller';
 import { BasisChip, MetricChip } from './SeasonChips';

@@ -2,9 +2,8 @@ import { sort } from 'd3-array';
 
 import type { MatchReport } from './matchReport';
 import type { Performance, PlayerReport } from './playerReport';
-import { type BuiltInMetricId, computeMetric, computeRate } from '../stats/metrics';
-
-export type ValueBasis = 'total' | 'rate';
+import type { BuiltInMetricId } from '../stats/metrics';
+import { computeMetricOnBasis, type ValueBasis } from '../stats/valueBasis';
 
 export interface PlayerOrder {
     /** Null orders by shirt number. */
@@ -35,10 +34,9 @@ export function sortPlayers(players: PlayerReport[], { metricId, isAscending }: 
     if (metricId === null) {
         return players;
     }
-    const computeValue = basis === 'rate' ? computeRate : computeMetric;
     const sign = isAscending ? 1 : -1;
     return sort(players, ({ totals }) => {
-        const value = computeValue(metricId, totals);
+        const value = computeMetricOnBasis(metricId, basis, totals);
         return value === null ? Infinity : sign * value;
     });
 }

@@ -1,7 +1,8 @@
 import type { Match, MatchEvent } from '../schemas/match';
 import { findTotals, type TeamStats } from '../stats/matchStats';
-import { computeMetric, computeRate, getMetric, hasRate } from '../stats/metrics';
+import { getMetric } from '../stats/metrics';
 import { hasPlayed, type StatTotals, sumTotals } from '../stats/totals';
+import { computeMetricOnBasis, isRate, type ValueBasis } from '../stats/valueBasis';
 
 /** A finished match with its computed totals. Only heatmaps read events. */
 export interface SeasonMatch {
@@ -9,9 +10,6 @@ export interface SeasonMatch {
     stats: TeamStats;
     events: readonly MatchEvent[];
 }
-
-export const VALUE_BASES = ['total', 'per40'] as const;
-export type ValueBasis = (typeof VALUE_BASES)[number];
 
 /** Returns the team totals for a null playerId, and null for a player who was absent or stayed on the bench. */
 export function findPlayedTotals({ stats }: SeasonMatch, playerId: string | null): StatTotals | null {
@@ -29,22 +27,9 @@ export function listAttendedMatches(matches: readonly SeasonMatch[], playerId: s
     return matches.filter(({ stats }) => findTotals(stats, playerId) !== undefined);
 }
 
-/** False for percentages and minutes, which are the same on either basis. */
-export function isRate(metricId: string, basis: ValueBasis): boolean {
-    return basis === 'per40' && hasRate(getMetric(metricId));
-}
-
-/** Returns null for null totals and for a division by zero. */
-export function computeValue(metricId: string, basis: ValueBasis, totals: StatTotals | null): number | null {
-    if (totals === null) {
-        return null;
-    }
-    return basis === 'per40' ? computeRate(metricId, totals) : computeMetric(metricId, totals);
-}
-
 /** Returns the mean per match. A rate or a percentage comes from the summed totals, so a short appearance cannot skew it. */
 export function computeSeasonAverage(metricId: string, basis: ValueBasis, matchTotals: readonly StatTotals[]): number | null {
-    const seasonValue = computeValue(metricId, basis, sumTotals(matchTotals));
+    const seasonValue = computeMetricOnBasis(metricId, basis, sumTotals(matchTotals));
     if (seasonValue === null || matchTotals.length === 0) {
         return null;
     }

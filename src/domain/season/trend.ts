@@ -1,12 +1,6 @@
-import {
-    computeSeasonAverage,
-    computeValue,
-    findPlayedTotals,
-    listPlayedTotals,
-    type SeasonMatch,
-    type ValueBasis,
-} from './seasonMatches';
+import { computeSeasonAverage, findPlayedTotals, listPlayedTotals, type SeasonMatch } from './seasonMatches';
 import type { Match } from '../schemas/match';
+import { computeMetricOnBasis, type ValueBasis } from '../stats/valueBasis';
 
 export interface TrendQuery {
     /** Null for the whole team. */
@@ -33,7 +27,7 @@ export interface Trend {
 export function buildTrend(matches: readonly SeasonMatch[], { playerId, metricId, basis }: TrendQuery): Trend {
     const points = matches.map((seasonMatch) => {
         const totals = findPlayedTotals(seasonMatch, playerId);
-        return { match: seasonMatch.match, hasPlayed: totals !== null, value: computeValue(metricId, basis, totals) };
+        return { match: seasonMatch.match, hasPlayed: totals !== null, value: computeMetricOnBasis(metricId, basis, totals) };
     });
     return { points, average: computeSeasonAverage(metricId, basis, listPlayedTotals(matches, playerId)) };
 }

@@ -1,7 +1,6 @@
 import type { Performance } from '@/domain/report/playerReport';
 import { ON_COURT_METRIC_IDS } from '@/domain/report/reportMetrics';
-import { computeRate, GAME_PHASES, getMetric, hasRate } from '@/domain/stats/metrics';
-import type { StatTotals } from '@/domain/stats/totals';
+import { GAME_PHASES } from '@/domain/stats/metrics';
 
 import type { Localizer } from './localizer';
 
@@ -16,11 +15,6 @@ export interface KpiTable {
     /** Empty when one period was played, since its column would repeat the total. */
     periodLabels: string[];
     groups: { title: string; rows: KpiTableRow[] }[];
-}
-
-/** Returns the value per 40 minutes, or the plain value of a metric that has no rate. */
-export function formatRate({ formatMetricValue }: Localizer, metricId: string, totals: StatTotals): string {
-    return formatMetricValue(metricId, computeRate(metricId, totals), hasRate(getMetric(metricId)) ? 1 : 0);
 }
 
 /** Groups the metrics of performance by game phase. Those with no phase come last. */
