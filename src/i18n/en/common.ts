@@ -91,7 +91,7 @@ export const common = {
         set_piece: 'Set piece',
         power_play: 'Power play',
     },
-    phases: { attack: 'Attack', transition: 'Transition', defence: 'Defence' },
+    phases: { attack: 'Attack', transition: 'Transition', defence: 'Defence', overall: 'Overall' },
     metrics: {
         goals: 'Goals',
         assists: 'Assists',

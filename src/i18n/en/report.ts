@@ -50,7 +50,6 @@ export const report = {
     },
     kpis: {
         title: 'By game phase',
-        overall: 'Overall',
         total: 'Total',
         rate: 'Per 40',
         ratesTitle: 'Per 40 minutes',

@@ -4,7 +4,6 @@ export const season = {
     metric: 'Metric',
     basis: 'Show as',
     bases: { total: 'Totals', per40: 'Per 40 min' },
-    otherMetrics: 'Other',
     archived: 'Archived',
     didNotPlay: 'Did not play',
     picker: { title: 'Seasons', current: 'Current' },

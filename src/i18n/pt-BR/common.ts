@@ -100,7 +100,7 @@ export const common: Translation<typeof source> = {
         set_piece: 'Bola parada',
         power_play: 'Goleiro-linha',
     },
-    phases: { attack: 'Ataque', transition: 'Transição', defence: 'Defesa' },
+    phases: { attack: 'Ataque', transition: 'Transição', defence: 'Defesa', overall: 'Geral' },
     metrics: {
         goals: 'Gols',
         assists: 'Assistências',

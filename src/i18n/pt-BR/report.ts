@@ -54,7 +54,6 @@ export const report: Translation<typeof source> = {
     },
     kpis: {
         title: 'Por fase do jogo',
-        overall: 'Geral',
         total: 'Total',
         rate: 'Por 40',
         ratesTitle: 'Por 40 minutos',

@@ -7,7 +7,6 @@ export const season: Translation<typeof source> = {
     metric: 'Indicador',
     basis: 'Mostrar como',
     bases: { total: 'Totais', per40: 'Por 40 min' },
-    otherMetrics: 'Outros',
     archived: 'No arquivo',
     didNotPlay: 'Não jogou',
     picker: { title: 'Temporadas', current: 'Atual' },

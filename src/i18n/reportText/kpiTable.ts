@@ -1,8 +1,8 @@
 import type { Performance } from '@/domain/report/playerReport';
 import { ON_COURT_METRIC_IDS } from '@/domain/report/reportMetrics';
-import { GAME_PHASES } from '@/domain/stats/metrics';
 
 import type { Localizer } from './localizer';
+import { groupMetricsByPhase } from '../metricGroups';
 
 interface KpiTableRow {
     metricId: string;
@@ -24,16 +24,14 @@ export function buildKpiTable(localizer: Localizer, performance: Performance, is
     const metrics = performance.metrics.filter(({ id }) => isPlayer || !ON_COURT_METRIC_IDS.includes(id));
     return {
         periodLabels: periodTotals.map((_, index) => getPeriodOrdinal(index + 1)),
-        groups: [...GAME_PHASES, null].map((phase) => ({
-            title: phase ? t(`common.phases.${phase}`) : t('report.kpis.overall'),
-            rows: metrics
-                .filter((metric) => metric.phase === phase)
-                .map(({ id }) => ({
-                    metricId: id,
-                    label: getMetricLabel(id),
-                    periodValues: periodTotals.map((totals) => formatMetric(id, totals)),
-                    total: formatMetric(id, performance.totals),
-                })),
+        groups: groupMetricsByPhase(t, metrics).map((group) => ({
+            title: group.title,
+            rows: group.metrics.map(({ id }) => ({
+                metricId: id,
+                label: getMetricLabel(id),
+                periodValues: periodTotals.map((totals) => formatMetric(id, totals)),
+                total: formatMetric(id, performance.totals),
+            })),
         })),
     };
 }
