@@ -4,17 +4,22 @@ import { isBuiltInActionType, isTeamGoal } from '@/domain/actionTypes';
 import type { Match, MatchEvent } from '@/domain/schemas/match';
 import type { CustomActionType } from '@/domain/schemas/settings';
 import type { Squad } from '@/domain/schemas/squad';
-import { isBuiltInMetric } from '@/domain/stats/metrics';
+import { computeMetric, isBuiltInMetric } from '@/domain/stats/metrics';
+import type { StatTotals } from '@/domain/stats/totals';
 import { MINUTE_MS } from '@/domain/time';
 
 import type { AppLocale } from './createI18n';
 import { createValueFormatters, type ValueFormatters } from './valueFormatters';
+
+type CountedMetricId = 'goals' | 'assists' | 'shots' | 'recoveries' | 'losses' | 'saves' | 'foulsWon';
 
 /** Turns domain values into the user's language, for screens, shared images and the PDF alike. */
 export interface Formatters extends ValueFormatters {
     locale: AppLocale;
     /** Returns "14 min". */
     formatMinutes: (durationMs: number) => string;
+    /** Returns "2 goals". */
+    formatMetricCount: (metricId: CountedMetricId, totals: StatTotals) => string;
     /** Returns "1st". */
     getPeriodOrdinal: (period: number) => string;
     /** Returns "1st half" in a match of two periods and "1st period" otherwise. */
@@ -50,6 +55,7 @@ export function createFormatters(t: TFunction, locale: AppLocale, customActionTy
         getPeriodOrdinal,
         getActionLabel,
         formatMinutes: (durationMs) => t('common.minutes', { value: valueFormatters.formatNumber(durationMs / MINUTE_MS) }),
+        formatMetricCount: (metricId, totals) => t(`common.counts.${metricId}`, { count: computeMetric(metricId, totals) ?? 0 }),
         getPeriodLabel(match, period) {
             if (match.periods.length === 2) {
                 return t(period === 1 ? 'common.periods.firstHalf' : 'common.periods.secondHalf');

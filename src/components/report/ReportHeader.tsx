@@ -27,7 +27,7 @@ export function ReportHeader({ match, actions = [], ...headerProps }: ScreenHead
         reopenCommand,
         {
             icon: 'pencil-outline',
-            label: t('report.menu.edit'),
+            label: t('common.editMatchDetails'),
             testID: 'edit-match',
             onPress: () => router.navigate(routes.editMatch(match.id)),
         },

@@ -24,17 +24,15 @@ interface PlayerMatchesCardProps {
 /** The matches that the player attended, newest first. Memoized, since it does not depend on the chart's query. */
 export const PlayerMatchesCard = memo(function PlayerMatchesCard({ matches, playerId }: PlayerMatchesCardProps): ReactElement {
     const { t } = useTranslation();
-    const { formatMinutes } = useFormatters();
+    const { formatMetricCount, formatMinutes } = useFormatters();
 
     function describeTotals(totals: StatTotals | null): string {
         if (totals === null) {
             return t('season.player.stayedOnBench');
         }
-        const highlights = HIGHLIGHT_METRIC_IDS.flatMap((metricId) => {
-            const count = computeMetric(metricId, totals);
-            return count ? [t(`common.counts.${metricId}`, { count })] : [];
-        });
-        return joinDetails([formatMinutes(totals.playingTimeMs), ...highlights.slice(0, HIGHLIGHT_COUNT)]);
+        const metricIds = HIGHLIGHT_METRIC_IDS.filter((metricId) => computeMetric(metricId, totals) !== 0);
+        const highlights = metricIds.slice(0, HIGHLIGHT_COUNT).map((metricId) => formatMetricCount(metricId, totals));
+        return joinDetails([formatMinutes(totals.playingTimeMs), ...highlights]);
     }
 
     return (

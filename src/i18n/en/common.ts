@@ -31,6 +31,7 @@ export const common = {
         title: 'Nothing here',
         message: 'This page does not exist, or what it showed was deleted.',
     },
+    editMatchDetails: 'Edit match details',
     deleteMatch: {
         label: 'Delete match',
         title: 'Delete this match?',

@@ -86,7 +86,6 @@ export const live = {
     menu: {
         title: 'Corrections',
         addMissed: 'Add a missed action',
-        editDetails: 'Edit match details',
         returnToInterval: 'Back to the break',
         flip: 'Flip {{period}}',
         flipHint: 'If we were attacking the other way, this also turns the spots already marked.',

@@ -5,7 +5,6 @@ export const report = {
     showAll: 'Show all {{count}}',
     showFewer: 'Show fewer',
     menu: {
-        edit: 'Edit match details',
         reopen: 'Reopen',
         reopenHint: 'Correct or add actions',
         reopenTitle: 'Reopen this match?',

@@ -34,6 +34,7 @@ export const common: Translation<typeof source> = {
         title: 'Nada por aqui',
         message: 'Esta página não existe, ou o que ela mostrava foi apagado.',
     },
+    editMatchDetails: 'Editar dados da partida',
     deleteMatch: {
         label: 'Excluir partida',
         title: 'Excluir esta partida?',

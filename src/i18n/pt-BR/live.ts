@@ -92,7 +92,6 @@ export const live: Translation<typeof source> = {
     menu: {
         title: 'Correções',
         addMissed: 'Adicionar lance esquecido',
-        editDetails: 'Editar dados da partida',
         returnToInterval: 'Voltar ao intervalo',
         flip: 'Inverter {{period}}',
         flipHint: 'Se o ataque era para o outro lado, isto também inverte os locais já marcados.',

@@ -8,7 +8,6 @@ export const report: Translation<typeof source> = {
     showAll: 'Mostrar tudo ({{count}})',
     showFewer: 'Mostrar menos',
     menu: {
-        edit: 'Editar dados da partida',
         reopen: 'Reabrir',
         reopenHint: 'Corrigir ou adicionar ações',
         reopenTitle: 'Reabrir esta partida?',

@@ -6,6 +6,7 @@ export const common: TranslationOverlay<typeof source> = {
     delete: 'Eliminar',
     loading: 'A carregar…',
     discard: { message: 'O que preencheu aqui não foi guardado.' },
+    editMatchDetails: 'Editar dados do jogo',
     deleteMatch: {
         label: 'Eliminar jogo',
         title: 'Eliminar este jogo?',

@@ -35,7 +35,6 @@ export const live: TranslationOverlay<typeof source> = {
     },
     interval: { title: 'Em campo · {{period}}' },
     pickers: { goalkeeper: 'Quem vai para a baliza?' },
-    menu: { editDetails: 'Editar dados do jogo' },
     stats: { columns: { goals: 'Golos', shots: 'Rem.' } },
     editor: { assistHint: 'A assistência fica no tempo do golo. Edite o golo para mover os dois.' },
 };

@@ -4,7 +4,6 @@ import type { TranslationOverlay } from '../translation';
 export const report: TranslationOverlay<typeof source> = {
     title: 'Relatório do jogo',
     menu: {
-        edit: 'Editar dados do jogo',
         reopenTitle: 'Reabrir este jogo?',
         reopenMessage: 'Volta ao registo em direto, em pausa no apito final. Conta de novo para a época quando for terminado.',
     },

@@ -7,7 +7,7 @@ import { hasPlayed, type StatTotals } from '@/domain/stats/totals';
 import { MINUTE_MS } from '@/domain/time';
 
 import type { Localizer } from './localizer';
-import { formatCount, listHighlights } from './playerText';
+import { listHighlights } from './playerText';
 import { joinDetails } from '../formatters';
 
 /** Uses an apostrophe, since Barlow sets the prime sign as wide as a digit. */
@@ -61,14 +61,14 @@ function formatAthleteSentence(localizer: Localizer, name: string, totals: StatT
 }
 
 function formatFact(localizer: Localizer, { match, totals }: MatchReport, fact: SummaryFact): string {
-    const { t, formatMetric } = localizer;
+    const { t, formatMetric, formatMetricCount } = localizer;
     switch (fact.kind) {
         case 'result':
             return t(`report.summary.results.${fact.result}`, { opponent: match.opponent, score: formatScore(match) });
         case 'athlete':
             return formatAthleteSentence(localizer, fact.player.shortName, totals);
         case 'shooting': {
-            const values = { shots: formatCount(localizer, 'shots', totals), onTarget: formatMetric('shotsOnTarget', totals) };
+            const values = { shots: formatMetricCount('shots', totals), onTarget: formatMetric('shotsOnTarget', totals) };
             if (!fact.leader) {
                 return t('report.summary.shooting', values);
             }
@@ -77,8 +77,8 @@ function formatFact(localizer: Localizer, { match, totals }: MatchReport, fact: 
         }
         case 'possession':
             return t(`report.summary.possession.${fact.balance}`, {
-                recoveries: formatCount(localizer, 'recoveries', totals),
-                losses: formatCount(localizer, 'losses', totals),
+                recoveries: formatMetricCount('recoveries', totals),
+                losses: formatMetricCount('losses', totals),
             });
         case 'noDetail':
             return t('report.summary.noDetail');

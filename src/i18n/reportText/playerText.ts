@@ -13,23 +13,16 @@ const HIGHLIGHT_METRIC_IDS = ['goals', 'assists', 'saves', 'recoveries', 'shots'
 /** A smaller value prints as 0.0. */
 const MIN_PRINTED_COUNT = 0.05;
 
-type CountedMetricId = (typeof HIGHLIGHT_METRIC_IDS)[number] | 'losses';
-
 export interface FeedbackText {
     title: string;
     description: string;
-}
-
-/** Returns "2 goals". */
-export function formatCount({ t }: Localizer, metricId: CountedMetricId, totals: StatTotals): string {
-    return t(`common.counts.${metricId}`, { count: computeMetric(metricId, totals) ?? 0 });
 }
 
 /** Returns up to maxCount of the good things in totals, such as "2 goals". */
 export function listHighlights(localizer: Localizer, totals: StatTotals, maxCount: number): string[] {
     return HIGHLIGHT_METRIC_IDS.filter((metricId) => computeMetric(metricId, totals) !== 0)
         .slice(0, maxCount)
-        .map((metricId) => formatCount(localizer, metricId, totals));
+        .map((metricId) => localizer.formatMetricCount(metricId, totals));
 }
 
 /** Returns "Winger · 23 min · 4–1 while on court". */

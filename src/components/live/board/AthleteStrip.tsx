@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { getShirtLabel } from '@/domain/match/participants';
-import { computeMetric } from '@/domain/stats/metrics';
 import { useAppDispatch } from '@/hooks/useStore';
 import { joinDetails } from '@/i18n/formatters';
 import { pressOnCourtSwitch } from '@/state/live/entryThunks';
@@ -17,6 +16,7 @@ import { useLiveLayout } from '../liveLayout';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 import { LiveTouchable } from '../LiveTouchable';
 import { RunningTime } from '../RunningTime';
+import { useFormatters } from '@/hooks/useFormatters';
 
 const OUTFIELD_LINES = [['goals', 'assists'], ['shots'], ['recoveries', 'losses']] as const;
 const GOALKEEPER_LINES = [['saves'], ['recoveries', 'losses']] as const;
@@ -38,7 +38,7 @@ export function AthleteStrip({ style }: Pick<ViewProps, 'style'>): ReactElement 
 }
 
 function AthleteCard(): ReactElement {
-    const { t } = useTranslation();
+    const { formatMetricCount } = useFormatters();
     const { isTablet } = useLiveLayout();
     const [athlete] = useLiveMatch().participants;
     const totals = useLiveSelector((state, matchId) => selectLiveStats(state, matchId).players[athlete.id]);
@@ -54,11 +54,7 @@ function AthleteCard(): ReactElement {
                 </AppText>
                 {lines.map((metricIds) => (
                     <AppText key={metricIds[0]} variant={isTablet ? 'title' : 'footnote'} tone="muted">
-                        {joinDetails(
-                            metricIds.map((metricId) =>
-                                t(`common.counts.${metricId}`, { count: computeMetric(metricId, totals) ?? 0 })
-                            )
-                        )}
+                        {joinDetails(metricIds.map((metricId) => formatMetricCount(metricId, totals)))}
                     </AppText>
                 ))}
             </View>

@@ -47,7 +47,7 @@ export function MenuPanel(): ReactElement {
                     />
                     <LiveButton
                         icon="pencil-outline"
-                        label={t('live.menu.editDetails')}
+                        label={t('common.editMatchDetails')}
                         onPress={() => router.navigate(routes.editMatch(match.id))}
                     />
                     {canReturnToInterval(document) && (
