@@ -6,6 +6,7 @@ import { radius, spacing } from '@/styles/dimensions';
 import { useAppTheme } from '@/styles/theme';
 
 import { AppText } from './AppText';
+import { Caption } from './Caption';
 
 export interface CardProps {
     title?: string;
@@ -32,13 +33,7 @@ export function SectionHeading({ title, aside }: { title: string; aside?: ReactN
             <AppText variant="overline" tone="muted" role="heading" style={styles.title}>
                 {title}
             </AppText>
-            {typeof aside === 'string' ? (
-                <AppText variant="caption" tone="muted">
-                    {aside}
-                </AppText>
-            ) : (
-                aside
-            )}
+            {typeof aside === 'string' ? <Caption>{aside}</Caption> : aside}
         </View>
     );
 }

@@ -5,6 +5,7 @@ import type { ColorRole } from '@/styles/colors';
 import { spacing } from '@/styles/dimensions';
 
 import { AppText } from './AppText';
+import { Caption } from './Caption';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -34,11 +35,7 @@ export function ListRow({
                 <AppText variant="subtitle" tone={titleTone} numberOfLines={2}>
                     {title}
                 </AppText>
-                {Boolean(description) && (
-                    <AppText variant="caption" tone="muted">
-                        {description}
-                    </AppText>
-                )}
+                {Boolean(description) && <Caption>{description}</Caption>}
             </View>
             {trailing}
         </>

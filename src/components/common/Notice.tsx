@@ -7,6 +7,7 @@ import { spacing } from '@/styles/dimensions';
 
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
+import { Caption } from './Caption';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
 
@@ -25,9 +26,7 @@ export function Notice({ icon = 'alert-outline', title, message, actions }: Noti
                 <IconTile icon={icon} tone="warning" background="warningContainer" />
                 <View style={styles.text}>
                     <AppText variant="subtitle">{title}</AppText>
-                    <AppText variant="caption" tone="muted">
-                        {message}
-                    </AppText>
+                    <Caption>{message}</Caption>
                 </View>
             </View>
             <View style={styles.actions}>

@@ -8,7 +8,7 @@ import { spacing } from '@/styles/dimensions';
 
 import { AttackDirectionLabel } from './AttackDirectionLabel';
 import { HeatmapCourt, type HeatmapProps } from './HeatmapCourt';
-import { AppText } from '../common/AppText';
+import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
 
 /** A heatmap with its legend and the count of events that have no location. */
@@ -21,11 +21,7 @@ export function HeatmapCard({ title, heatmap, view = 'all' }: HeatmapProps & { t
             {locatedCount + unlocatedCount > 0 && (
                 <View style={styles.footer}>
                     {locatedCount > 0 && <HeatmapLegend {...getLegendLabels(heatmap, view)} />}
-                    {unlocatedCount > 0 && (
-                        <AppText variant="caption" tone="muted">
-                            {t('common.court.withoutLocation', { count: unlocatedCount })}
-                        </AppText>
-                    )}
+                    {unlocatedCount > 0 && <Caption>{t('common.court.withoutLocation', { count: unlocatedCount })}</Caption>}
                 </View>
             )}
         </Card>
@@ -35,15 +31,11 @@ export function HeatmapCard({ title, heatmap, view = 'all' }: HeatmapProps & { t
 function HeatmapLegend({ low, high }: { low: string; high: string }): ReactElement {
     return (
         <View aria-hidden style={styles.legend}>
-            <AppText variant="caption" tone="muted">
-                {low}
-            </AppText>
+            <Caption>{low}</Caption>
             {heatmapColors.levels.map(({ fill }) => (
                 <View key={fill} style={[styles.swatch, { backgroundColor: fill }]} />
             ))}
-            <AppText variant="caption" tone="muted">
-                {high}
-            </AppText>
+            <Caption>{high}</Caption>
         </View>
     );
 }

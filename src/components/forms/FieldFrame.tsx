@@ -8,6 +8,7 @@ import { spacing } from '@/styles/dimensions';
 
 import { AlertText } from '../common/AlertText';
 import { AppText } from '../common/AppText';
+import { Caption } from '../common/Caption';
 import { Icon } from '../common/Icon';
 
 /** Binds a field to the form value at name, whose type is Value. */
@@ -44,11 +45,7 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
                     </AlertText>
                 </View>
             )}
-            {!message && hint !== undefined && (
-                <AppText variant="caption" tone="muted">
-                    {hint}
-                </AppText>
-            )}
+            {!message && hint !== undefined && <Caption>{hint}</Caption>}
         </View>
     );
 }

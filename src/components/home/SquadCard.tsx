@@ -11,6 +11,7 @@ import { routes } from '@/navigation/routes';
 import { spacing } from '@/styles/dimensions';
 
 import { AppText } from '../common/AppText';
+import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
@@ -43,11 +44,7 @@ export function SquadCard({ squadDocument }: { squadDocument: SquadDocument }): 
                             </AppText>
                             <Tag label={t(`common.modes.${squad.mode}`)} />
                         </View>
-                        {squad.ageGroup !== null && (
-                            <AppText variant="caption" tone="muted">
-                                {squad.ageGroup}
-                            </AppText>
-                        )}
+                        {squad.ageGroup !== null && <Caption>{squad.ageGroup}</Caption>}
                     </View>
                     <Icon name="chevron-right" tone="muted" />
                 </View>

@@ -15,6 +15,7 @@ import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { SegmentedControl } from '../common/SegmentedControl';
+import { Caption } from '../common/Caption';
 
 /** Changes the lineup at the interval. The changes apply from 0:00 of the next period. */
 export function IntervalLineupCard({ matchId }: { matchId: string }): ReactElement {
@@ -38,9 +39,7 @@ function TeamLineup({ period }: { period: number }): ReactElement {
     const changes = useLiveSelector(selectFeedEntries).filter((entry) => isLineupChange(entry) && entry.period === period);
     return (
         <>
-            <AppText variant="caption" tone="muted">
-                {t('live.interval.hint')}
-            </AppText>
+            <Caption>{t('live.interval.hint')}</Caption>
             <SubstitutionPicker
                 key={changes.length}
                 onComplete={(substitution) => dispatch(logSubstitution(matchId, substitution))}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getLineupRole, type LineupRole, setLineupRole } from '@/domain/match/lineupSelection';
 
 import type { LineupPickerProps } from './LineupPicker';
-import { AppText } from '../common/AppText';
+import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
 import { SegmentedControl } from '../common/SegmentedControl';
 
@@ -23,9 +23,7 @@ export function AthleteStartPicker({ squadDocument, selection, onChange }: Lineu
                 value={getLineupRole(selection, athlete.id)}
                 onChange={(role) => onChange(setLineupRole(selection, athlete.id, role))}
             />
-            <AppText variant="caption" tone="muted">
-                {t('squad.lineup.athleteHint')}
-            </AppText>
+            <Caption>{t('squad.lineup.athleteHint')}</Caption>
         </Card>
     );
 }

@@ -21,7 +21,7 @@ import { loadMatchDocuments } from '@/state/matches/matchThunks';
 import { FormationCourt } from './FormationCourt';
 import { LineupRow } from './LineupRow';
 import { AppButton } from '../common/AppButton';
-import { AppText } from '../common/AppText';
+import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
 import { ListCard } from '../common/ListCard';
 
@@ -75,9 +75,7 @@ export function LineupPicker({ squadDocument, selection, onChange }: LineupPicke
                     goalkeeperId={getSelectedGoalkeeperId(selection, players)}
                     onPickGoalkeeper={(namedGoalkeeperId) => onChange({ ...selection, namedGoalkeeperId })}
                 />
-                <AppText variant="caption" tone="muted">
-                    {t('squad.lineup.hint')}
-                </AppText>
+                <Caption>{t('squad.lineup.hint')}</Caption>
                 {lastAppearances && (
                     <AppButton
                         variant="secondary"

@@ -7,9 +7,9 @@ import { describeFocus, describeStrengths, type FeedbackText } from '@/i18n/repo
 import { getActionAppearance, type IconName } from '@/styles/actionAppearance';
 import { spacing } from '@/styles/dimensions';
 
-import { Footnote } from './Footnote';
 import { useLocalizer } from './useLocalizer';
 import { AppText } from '../common/AppText';
+import { Caption } from '../common/Caption';
 import { IconTile } from '../common/IconTile';
 
 /** Few losses and few fouls have icons of their own, since the icons of those actions mean a mistake. */
@@ -38,7 +38,7 @@ export function FeedbackList({ card }: { card: FeedbackCard }): ReactElement {
             <FeedbackRow {...describeFocus(localizer, card)}>
                 <IconTile icon="sprout" tone="warning" background="warningContainer" />
             </FeedbackRow>
-            {card.isFirstMatch && <Footnote text={localizer.t('report.feedback.firstMatch')} />}
+            {card.isFirstMatch && <Caption>{localizer.t('report.feedback.firstMatch')}</Caption>}
         </>
     );
 }
@@ -49,7 +49,7 @@ function FeedbackRow({ title, description, children }: FeedbackText & { children
             {children}
             <View style={styles.text}>
                 <AppText variant="subtitle">{title}</AppText>
-                <Footnote text={description} />
+                <Caption>{description}</Caption>
             </View>
         </View>
     );

@@ -17,7 +17,7 @@ import { computeRatio } from '@/domain/stats/metrics';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCustomActionTypes } from '@/state/settings/settingsSlice';
 
-import { Footnote } from './Footnote';
+import { Caption } from '../common/Caption';
 import { useLocalizer } from './useLocalizer';
 import { BarRow } from '../common/BarRow';
 import { Card } from '../common/Card';
@@ -61,7 +61,7 @@ export function HeatmapTab({ report, selection, onChange }: HeatmapTabProps): Re
                 view={view}
             />
             {view === 'effective' && (
-                <Footnote text={t('report.heatmap.effectiveHint', { count: MIN_EFFECTIVENESS_EVENT_COUNT })} />
+                <Caption>{t('report.heatmap.effectiveHint', { count: MIN_EFFECTIVENESS_EVENT_COUNT })}</Caption>
             )}
             {heatmap.locatedCount > 0 && <CourtThirdsCard heatmap={heatmap} view={view} />}
         </>

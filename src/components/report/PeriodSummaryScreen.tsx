@@ -9,7 +9,7 @@ import { formatScorers, formatTeamGoalNote } from '@/i18n/reportText/matchText';
 import { updateMatch } from '@/state/matches/matchThunks';
 
 import { ContributionCard, UnusedPlayersCard } from './ContributionCards';
-import { Footnote } from './Footnote';
+import { Caption } from '../common/Caption';
 import { KeyEventsCard } from './GoalCards';
 import { KpiTableCard } from './KpiTableCard';
 import { MetricGrid } from './MetricGrid';
@@ -78,7 +78,7 @@ export function PeriodSummaryScreen({ report, squad }: LoadedReport): ReactEleme
             {athlete && <ContributionCard report={report} period={period} />}
             <Card title={period === null ? t('report.interval.matchSoFar') : periodLabel}>
                 <MetricGrid columns={KPI_COLUMNS} formatValue={(metricId) => formatMetric(metricId, totals)} testIDPrefix="kpi" />
-                <Footnote text={formatTeamGoalNote(localizer, report)} />
+                <Caption>{formatTeamGoalNote(localizer, report)}</Caption>
             </Card>
             {!athlete && <ContributionCard report={report} period={period} />}
             <UnusedPlayersCard report={report} />

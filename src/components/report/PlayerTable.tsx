@@ -6,19 +6,19 @@ import type { Participant } from '@/domain/match/participants';
 import type { MatchReport } from '@/domain/report/matchReport';
 import { listPlayerTableMetricIds, type PlayerOrder, sortPlayers } from '@/domain/report/reportMetrics';
 import type { StatTotals } from '@/domain/stats/totals';
+import type { ValueBasis } from '@/domain/stats/valueBasis';
 import { routes } from '@/navigation/routes';
 import { MIN_TARGET_SIZE, spacing } from '@/styles/dimensions';
 import { useAppTheme } from '@/styles/theme';
 
-import { Footnote } from './Footnote';
 import { SortHeading } from './SortHeading';
 import { useLocalizer } from './useLocalizer';
 import { AppText } from '../common/AppText';
+import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
 import { PlayerBadge } from '../common/PlayerBadge';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Touchable } from '../common/Touchable';
-import type { ValueBasis } from '@/domain/stats/valueBasis';
 
 const HEADING_CHARACTER_WIDTH = 6.5;
 const SHIRT_NUMBER_ORDER: PlayerOrder = { metricId: null, isAscending: true };
@@ -80,7 +80,7 @@ export function PlayerTable({ report }: { report: MatchReport }): ReactElement {
                 value={basis}
                 onChange={setBasis}
             />
-            <Footnote text={t('report.table.hint')} />
+            <Caption>{t('report.table.hint')}</Caption>
             <Card style={styles.card}>
                 <View style={[styles.nameColumn, { borderColor: colors.outline }]}>
                     <SortHeading

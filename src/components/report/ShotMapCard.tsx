@@ -9,7 +9,7 @@ import type { IconName } from '@/styles/actionAppearance';
 import { fixedColors } from '@/styles/colors';
 import { radius, spacing } from '@/styles/dimensions';
 
-import { Footnote } from './Footnote';
+import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { AttackDirectionLabel } from '../court/AttackDirectionLabel';
@@ -64,10 +64,10 @@ export function ShotMapCard({ events }: { events: readonly MatchEvent[] }): Reac
                 {groups.map(({ outcome, label }) => (
                     <View key={outcome} aria-hidden style={styles.legendItem}>
                         <ShotMarker outcome={outcome} />
-                        <Footnote text={label} />
+                        <Caption>{label}</Caption>
                     </View>
                 ))}
-                {unlocatedCount > 0 && <Footnote text={t('common.court.withoutLocation', { count: unlocatedCount })} />}
+                {unlocatedCount > 0 && <Caption>{t('common.court.withoutLocation', { count: unlocatedCount })}</Caption>}
             </View>
         </Card>
     );

@@ -6,7 +6,7 @@ import type { BuiltInMetricId } from '@/domain/stats/metrics';
 import { formatSummary, formatTeamGoalNote } from '@/i18n/reportText/matchText';
 
 import { ContributionCard } from './ContributionCards';
-import { Footnote } from './Footnote';
+import { Caption } from '../common/Caption';
 import { AttackTypesCard, KeyEventsCard } from './GoalCards';
 import { KpiTableCard } from './KpiTableCard';
 import { MetricGrid } from './MetricGrid';
@@ -33,7 +33,7 @@ export function SummaryTab({ report }: { report: MatchReport }): ReactElement {
             {athlete && <ContributionCard report={report} />}
             <Card title={t('common.periods.fullTime')}>
                 <MetricRow metricIds={headlineMetricIds} totals={totals} testIDPrefix="kpi" />
-                <Footnote text={formatTeamGoalNote(localizer, report)} />
+                <Caption>{formatTeamGoalNote(localizer, report)}</Caption>
             </Card>
             <Card title={t('report.summary.title')}>
                 <AppText>{formatSummary(localizer, report)}</AppText>

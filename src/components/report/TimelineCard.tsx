@@ -9,6 +9,7 @@ import { ActionIcon } from '../common/ActionIcon';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { Caption } from '../common/Caption';
 
 const COLLAPSED_ROW_COUNT = 12;
 
@@ -66,11 +67,7 @@ function EventRow({ event, time, title, description, score }: TimelineRow): Reac
             <ActionIcon actionTypeId={event.actionTypeId} />
             <View style={styles.text}>
                 <AppText variant={description === undefined ? 'body' : 'subtitle'}>{title}</AppText>
-                {Boolean(description) && (
-                    <AppText variant="caption" tone="muted">
-                        {description}
-                    </AppText>
-                )}
+                {Boolean(description) && <Caption>{description}</Caption>}
             </View>
             {score !== undefined && (
                 <AppText variant="numberSmall" tone={event.againstUs ? 'muted' : 'text'}>

@@ -15,6 +15,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ProgressBar } from '../common/ProgressBar';
 import { Touchable } from '../common/Touchable';
+import { Caption } from '../common/Caption';
 
 interface GoalRowProps {
     goal: ImprovementGoal;
@@ -50,9 +51,7 @@ export function GoalRow({ goal, subjectName, progress: { status, mean, matchCoun
             <View style={styles.row}>
                 <View style={styles.text}>
                     <AppText variant="subtitle">{formatGoal(goal)}</AppText>
-                    <AppText variant="caption" tone="muted">
-                        {joinDetails([subjectName, ...details])}
-                    </AppText>
+                    <Caption>{joinDetails([subjectName, ...details])}</Caption>
                 </View>
                 {isReached && <Icon name="check-circle" tone="positive" />}
                 <AppText variant="number" tone={mean === null ? 'muted' : tone}>

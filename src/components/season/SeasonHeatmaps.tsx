@@ -8,7 +8,7 @@ import { selectCustomActionTypes } from '@/state/settings/settingsSlice';
 
 import { SegmentedControl } from '../common/SegmentedControl';
 import { HeatmapCard } from '../court/HeatmapCard';
-import { Footnote } from '../report/Footnote';
+import { Caption } from '../common/Caption';
 
 const VIEWS: HeatmapView[] = ['all', 'effective'];
 
@@ -46,7 +46,7 @@ export function SeasonHeatmaps({ sources, playerId }: SeasonHeatmapsProps): Reac
                 <SourceHeatmap key={index} {...source} playerId={playerId} view={view} />
             ))}
             {view === 'effective' && (
-                <Footnote text={t('report.heatmap.effectiveHint', { count: MIN_EFFECTIVENESS_EVENT_COUNT })} />
+                <Caption>{t('report.heatmap.effectiveHint', { count: MIN_EFFECTIVENESS_EVENT_COUNT })}</Caption>
             )}
         </>
     );

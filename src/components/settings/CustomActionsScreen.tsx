@@ -8,7 +8,7 @@ import { routes } from '@/navigation/routes';
 import { selectCanAddCustomActionType, selectCustomActionTypes } from '@/state/settings/settingsSlice';
 
 import { UnreadableSettingsNotice } from './UnreadableSettingsNotice';
-import { AppText } from '../common/AppText';
+import { Caption } from '../common/Caption';
 import { IconTile } from '../common/IconTile';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
@@ -39,9 +39,7 @@ export function CustomActionsScreen(): ReactElement {
             )}
             {actionTypes.length > 0 && (
                 <>
-                    <AppText variant="caption" tone="muted">
-                        {canAdd ? t('settings.actions.usage') : t('settings.actions.full', { max })}
-                    </AppText>
+                    <Caption>{canAdd ? t('settings.actions.usage') : t('settings.actions.full', { max })}</Caption>
                     <ListCard
                         title={t('settings.actions.listTitle')}
                         aside={t('settings.actions.used', { used: actionTypes.length, max })}

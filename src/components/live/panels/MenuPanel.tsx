@@ -15,11 +15,11 @@ import { updateMatch } from '@/state/matches/matchThunks';
 import { spacing } from '@/styles/dimensions';
 
 import { Panel, PanelBody, PanelFooter, PanelHeading } from './Panel';
-import { AppText } from '../../common/AppText';
 import { CellGrid } from '../CellGrid';
 import { LiveButton } from '../LiveButton';
 import { useLiveLayout } from '../liveLayout';
 import { useLiveSelector } from '../LiveMatchContext';
+import { Caption } from '../../common/Caption';
 
 export function MenuPanel(): ReactElement {
     const { t } = useTranslation();
@@ -59,9 +59,7 @@ export function MenuPanel(): ReactElement {
                     )}
                 </CellGrid>
                 <PanelHeading>{t('live.switchSides')}</PanelHeading>
-                <AppText variant="caption" tone="muted">
-                    {t('live.menu.flipHint')}
-                </AppText>
+                <Caption>{t('live.menu.flipHint')}</Caption>
                 <CellGrid columnCount={columnCount} style={styles.grid}>
                     {listPlayedPeriods(match).map((period) => (
                         <LiveButton
