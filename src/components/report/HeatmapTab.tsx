@@ -11,21 +11,18 @@ import {
     filterEvents,
     type Heatmap,
     type HeatmapView,
-    MIN_EFFECTIVENESS_EVENT_COUNT,
 } from '@/domain/stats/heatmap';
 import { computeRatio } from '@/domain/stats/metrics';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCustomActionTypes } from '@/state/settings/settingsSlice';
 
-import { Caption } from '../common/Caption';
 import { useLocalizer } from './useLocalizer';
 import { BarRow } from '../common/BarRow';
 import { Card } from '../common/Card';
 import { FilterChip, FilterChipRow } from '../common/FilterChip';
-import { SegmentedControl } from '../common/SegmentedControl';
 import { HeatmapCard } from '../court/HeatmapCard';
+import { HeatmapViewSwitch } from '../court/HeatmapViewSwitch';
 
-const VIEWS: HeatmapView[] = ['all', 'effective'];
 const LOCATABLE_ACTION_TYPE_IDS = BUILT_IN_ACTION_TYPE_IDS.filter((id) => id !== 'goal_conceded' && !isCardType(id));
 
 export interface HeatmapSelection extends Required<EventFilter> {
@@ -48,21 +45,14 @@ export function HeatmapTab({ report, selection, onChange }: HeatmapTabProps): Re
     );
     return (
         <>
-            <SegmentedControl
-                label={t('report.heatmap.view')}
-                choices={VIEWS.map((value) => ({ value, label: t(`report.heatmap.views.${value}`), testID: `view-${value}` }))}
-                value={view}
-                onChange={(value) => onChange({ ...selection, view: value })}
-            />
-            <HeatmapFilters report={report} selection={selection} onChange={onChange} />
-            <HeatmapCard
-                title={t('common.counts.actions', { count: heatmap.locatedCount + heatmap.unlocatedCount })}
-                heatmap={heatmap}
-                view={view}
-            />
-            {view === 'effective' && (
-                <Caption>{t('report.heatmap.effectiveHint', { count: MIN_EFFECTIVENESS_EVENT_COUNT })}</Caption>
-            )}
+            <HeatmapViewSwitch view={view} onChange={(value) => onChange({ ...selection, view: value })}>
+                <HeatmapFilters report={report} selection={selection} onChange={onChange} />
+                <HeatmapCard
+                    title={t('common.counts.actions', { count: heatmap.locatedCount + heatmap.unlocatedCount })}
+                    heatmap={heatmap}
+                    view={view}
+                />
+            </HeatmapViewSwitch>
             {heatmap.locatedCount > 0 && <CourtThirdsCard heatmap={heatmap} view={view} />}
         </>
     );

@@ -1,16 +1,12 @@
 import { memo, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MatchEvent } from '@/domain/schemas/match';
-import { buildHeatmap, filterEvents, type HeatmapView, MIN_EFFECTIVENESS_EVENT_COUNT } from '@/domain/stats/heatmap';
+import { buildHeatmap, filterEvents, type HeatmapView } from '@/domain/stats/heatmap';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCustomActionTypes } from '@/state/settings/settingsSlice';
 
-import { SegmentedControl } from '../common/SegmentedControl';
 import { HeatmapCard } from '../court/HeatmapCard';
-import { Caption } from '../common/Caption';
-
-const VIEWS: HeatmapView[] = ['all', 'effective'];
+import { HeatmapViewSwitch } from '../court/HeatmapViewSwitch';
 
 interface HeatmapSource {
     title: string;
@@ -36,18 +32,12 @@ const SourceHeatmap = memo(function SourceHeatmap({
 
 /** One heatmap for each of sources, under a shared switch between all actions and effective actions. */
 export function SeasonHeatmaps({ sources, playerId }: SeasonHeatmapsProps): ReactElement {
-    const { t } = useTranslation();
     const [view, setView] = useState<HeatmapView>('all');
-    const choices = VIEWS.map((value) => ({ value, label: t(`report.heatmap.views.${value}`) }));
     return (
-        <>
-            <SegmentedControl label={t('report.heatmap.view')} choices={choices} value={view} onChange={setView} />
+        <HeatmapViewSwitch view={view} onChange={setView}>
             {sources.map((source, index) => (
                 <SourceHeatmap key={index} {...source} playerId={playerId} view={view} />
             ))}
-            {view === 'effective' && (
-                <Caption>{t('report.heatmap.effectiveHint', { count: MIN_EFFECTIVENESS_EVENT_COUNT })}</Caption>
-            )}
-        </>
+        </HeatmapViewSwitch>
     );
 }
