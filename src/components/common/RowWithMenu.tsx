@@ -1,11 +1,11 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/styles/dimensions';
 
-import { IconButton } from './IconButton';
-import { type MenuItem, MenuSheet } from './MenuSheet';
+import { MenuButton } from './MenuButton';
+import type { MenuItem } from './MenuSheet';
 
 interface RowWithMenuProps {
     menuTitle: string;
@@ -16,18 +16,16 @@ interface RowWithMenuProps {
 /** Adds a button that opens a MenuSheet to the end of a ListCard row. */
 export function RowWithMenu({ menuTitle, menuItems, children }: RowWithMenuProps): ReactElement {
     const { t } = useTranslation();
-    const [isMenuOpen, setIsMenuOpen] = useState(false);
     return (
         <View style={styles.row}>
             <View style={styles.content}>{children}</View>
-            <IconButton
-                icon="dots-vertical"
-                tone="muted"
+            <MenuButton
+                title={menuTitle}
+                items={menuItems}
                 label={`${t('common.moreOptions')}: ${menuTitle}`}
+                tone="muted"
                 testID="row-menu"
-                onPress={() => setIsMenuOpen(true)}
             />
-            {isMenuOpen && <MenuSheet title={menuTitle} items={menuItems} onClose={() => setIsMenuOpen(false)} />}
         </View>
     );
 }

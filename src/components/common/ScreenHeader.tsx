@@ -7,17 +7,20 @@ import { spacing } from '@/styles/dimensions';
 
 import { AppText } from './AppText';
 import { IconButton, type IconButtonProps } from './IconButton';
+import { type Menu, MenuButton } from './MenuButton';
 
 export interface ScreenHeaderProps {
     title?: string;
     actions?: IconButtonProps[];
+    /** Opened by a button after actions. */
+    menu?: Menu;
     /** Shown under the title bar. Use the "onHeader" tones. */
     children?: ReactNode;
     /** A HeaderTabs element. */
     tabs?: ReactNode;
 }
 
-export function ScreenHeader({ title, actions = [], children, tabs }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, actions = [], menu, children, tabs }: ScreenHeaderProps): ReactElement {
     const { t } = useTranslation();
     return (
         <>
@@ -39,6 +42,7 @@ export function ScreenHeader({ title, actions = [], children, tabs }: ScreenHead
                 {actions.map((action) => (
                     <IconButton key={action.label} tone="onHeader" {...action} />
                 ))}
+                {menu && <MenuButton {...menu} label={t('common.moreOptions')} tone="onHeader" />}
             </View>
             {children !== undefined && (
                 <View style={[styles.content, tabs !== undefined && styles.contentAboveTabs]}>{children}</View>

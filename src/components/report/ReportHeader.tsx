@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Match } from '@/domain/schemas/match';
@@ -7,22 +7,14 @@ import { useDeleteMatch } from '@/hooks/useDeleteMatch';
 import { navigateBack, routes } from '@/navigation/routes';
 
 import { useReopenCommand } from './useReopenCommand';
-import type { IconButtonProps } from '../common/IconButton';
-import { type MenuItem, MenuSheet } from '../common/MenuSheet';
+import type { MenuItem } from '../common/MenuSheet';
 import { ScreenHeader, type ScreenHeaderProps } from '../common/ScreenHeader';
 
 /** A ScreenHeader with the menu that reopens, edits or deletes match. */
-export function ReportHeader({ match, actions = [], ...headerProps }: ScreenHeaderProps & { match: Match }): ReactElement {
+export function ReportHeader({ match, ...headerProps }: ScreenHeaderProps & { match: Match }): ReactElement {
     const { t } = useTranslation();
     const confirmDeleteMatch = useDeleteMatch();
     const reopenCommand = useReopenCommand(match);
-    const [isMenuOpen, setIsMenuOpen] = useState(false);
-    const menuAction: IconButtonProps = {
-        icon: 'dots-vertical',
-        label: t('common.moreOptions'),
-        testID: 'report-menu',
-        onPress: () => setIsMenuOpen(true),
-    };
     const menuItems: MenuItem[] = [
         reopenCommand,
         {
@@ -39,16 +31,6 @@ export function ReportHeader({ match, actions = [], ...headerProps }: ScreenHead
             onPress: () => confirmDeleteMatch(match, navigateBack),
         },
     ];
-    return (
-        <>
-            <ScreenHeader actions={[...actions, menuAction]} {...headerProps} />
-            {isMenuOpen && (
-                <MenuSheet
-                    title={t('common.versus', { opponent: match.opponent })}
-                    items={menuItems}
-                    onClose={() => setIsMenuOpen(false)}
-                />
-            )}
-        </>
-    );
+    const menu = { title: t('common.versus', { opponent: match.opponent }), items: menuItems, testID: 'report-menu' };
+    return <ScreenHeader menu={menu} {...headerProps} />;
 }

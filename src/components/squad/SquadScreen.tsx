@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { SquadDocument } from '@/domain/schemas/squad';
 import { useTabParam } from '@/hooks/useTabParam';
+import { joinDetails } from '@/i18n/formatters';
 import { routes, type SquadTab } from '@/navigation/routes';
 
-import { HeaderTitle } from './HeaderTitle';
 import { MatchesTab } from './MatchesTab';
 import { PlayersTab } from './PlayersTab';
 import { HeaderTabs } from '../common/HeaderTabs';
+import { HeaderTitle } from '../common/HeaderTitle';
 import { type FloatingAction, Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { SeasonPicker } from '../season/SeasonPicker';
@@ -63,7 +64,7 @@ export function SquadScreen({ squadDocument }: { squadDocument: SquadDocument })
         >
             <HeaderTitle
                 title={squad.name}
-                details={[t(`common.modes.${squad.mode}`), squad.ageGroup, matchFormat]}
+                details={joinDetails([t(`common.modes.${squad.mode}`), squad.ageGroup, matchFormat])}
                 trailing={<SeasonPicker squadDocument={squadDocument} />}
             />
         </ScreenHeader>
