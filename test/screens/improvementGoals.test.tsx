@@ -4,7 +4,7 @@ import { DEFAULT_SETTINGS } from '@/domain/schemas/settings';
 import { routes } from '@/navigation/routes';
 import { createAthlete, createCustomActionType, createTeam, getPlayerId, TEAM_ROSTER } from '@test/support/factories';
 import { confirmDialog, enterText, pressButton, pressControl, pressTestId, renderApp } from '@test/support/renderApp';
-import { addDefaultGoal, buildBallBalanceSeason, buildWeeklyMatch } from '@test/support/seasonBuilder';
+import { addDefaultImprovementGoal, buildBallBalanceSeason, buildWeeklyMatch } from '@test/support/seasonBuilder';
 import { doublePressButton, queryFieldError, renderSquadTab, selectChoice } from '@test/support/squadScreens';
 import { readStoredSquads } from '@test/support/storedDocuments';
 
@@ -161,7 +161,7 @@ describe('the list of goals', () => {
     it('shows a reached goal with its mean and a full bar', async () => {
         await renderSquadTab(
             'season',
-            addDefaultGoal(team, { playerId: getPlayerId(7) }),
+            addDefaultImprovementGoal(team, { playerId: getPlayerId(7) }),
             buildBallBalanceSeason(team, [4, 'absent', 2, 3])
         );
 
@@ -170,7 +170,7 @@ describe('the list of goals', () => {
     });
 
     it('fills 80% of the bar for losses ≤ 4 at a mean of 5', async () => {
-        const squadDocument = addDefaultGoal(team, { metric: 'losses', comparator: 'lte', target: 4, window: 1 });
+        const squadDocument = addDefaultImprovementGoal(team, { metric: 'losses', comparator: 'lte', target: 4, window: 1 });
 
         await renderSquadTab('season', squadDocument, buildBallBalanceSeason(team, [-5]));
 
@@ -180,13 +180,13 @@ describe('the list of goals', () => {
     it('says "almost there" when an unmet mean rounds to the target', async () => {
         const match = buildWeeklyMatch(team, 1).logActions(2, 'goal', 7).logAction('shot', 7).finishMatch().document;
 
-        await renderSquadTab('season', addDefaultGoal(team, { metric: 'conversion', target: 0.67, window: 1 }), [match]);
+        await renderSquadTab('season', addDefaultImprovementGoal(team, { metric: 'conversion', target: 0.67, window: 1 }), [match]);
 
         expect(screen.getByTestId('improvement-goal')).toHaveTextContent('Conversion ≥ 67%Team · last match · almost there67%');
     });
 
     it('edits a goal in place', async () => {
-        await renderSquadTab('season', addDefaultGoal(team));
+        await renderSquadTab('season', addDefaultImprovementGoal(team));
         await pressButton('Ball balance ≥ 3');
 
         await enterText('Target per match', '+4.25');
@@ -196,7 +196,7 @@ describe('the list of goals', () => {
     });
 
     it('shows a stored target with a decimal comma in Portuguese, and saves it unchanged', async () => {
-        const squadDocument = addDefaultGoal(team, { metric: 'shotAccuracy', target: 0.575 });
+        const squadDocument = addDefaultImprovementGoal(team, { metric: 'shotAccuracy', target: 0.575 });
         const { storage } = await renderApp({
             url: routes.squad(team.squad.id, 'season'),
             squads: [squadDocument],
@@ -211,7 +211,7 @@ describe('the list of goals', () => {
     });
 
     it('deletes a goal after confirmation', async () => {
-        const { storage } = await renderSquadTab('season', addDefaultGoal(team));
+        const { storage } = await renderSquadTab('season', addDefaultImprovementGoal(team));
         await pressButton('Ball balance ≥ 3');
 
         await pressButton('Delete');

@@ -3,10 +3,10 @@ import { screen, within } from '@testing-library/react-native';
 import { routes } from '@/navigation/routes';
 import { createTeam, getPlayerId, TEAM_ROSTER } from '@test/support/factories';
 import { confirmDialog, enterText, pressButton, pressElement, renderApp } from '@test/support/renderApp';
-import { addDefaultGoal, buildWeeklyMatch } from '@test/support/seasonBuilder';
+import { addDefaultImprovementGoal, buildWeeklyMatch } from '@test/support/seasonBuilder';
 import { renderSquadTab } from '@test/support/squadScreens';
 
-const team = addDefaultGoal(addDefaultGoal(createTeam({}, TEAM_ROSTER.slice(0, 7))), {
+const team = addDefaultImprovementGoal(addDefaultImprovementGoal(createTeam({}, TEAM_ROSTER.slice(0, 7))), {
     playerId: getPlayerId(7),
     metric: 'goals',
     target: 1,

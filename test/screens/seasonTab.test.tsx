@@ -7,7 +7,7 @@ import { updatePlayer } from '@/domain/squad/roster';
 import { routes } from '@/navigation/routes';
 import { createAthlete, createCustomActionType, createTeam, getPlayerId, TEAM_ROSTER } from '@test/support/factories';
 import { advanceTime, pressButton, pressTestId, renderApp } from '@test/support/renderApp';
-import { addDefaultGoal, buildBallBalanceSeason, buildWeeklyMatch } from '@test/support/seasonBuilder';
+import { addDefaultImprovementGoal, buildBallBalanceSeason, buildWeeklyMatch } from '@test/support/seasonBuilder';
 import { createSeededStorage } from '@test/support/seededStorage';
 import { renderSquadTab, selectChoice } from '@test/support/squadScreens';
 
@@ -49,7 +49,7 @@ describe('the season chart', () => {
         const readEvents = jest.fn(() => matches[0].events);
         const document = Object.defineProperty({ ...matches[0] }, 'events', { get: readEvents });
         jest.spyOn(Database.prototype, 'readMatch').mockResolvedValueOnce({ document, failure: null });
-        await renderSquadTab('season', addDefaultGoal(team), [matches[0]]);
+        await renderSquadTab('season', addDefaultImprovementGoal(team), [matches[0]]);
         expect(readEvents).toHaveBeenCalled();
         readEvents.mockClear();
 
@@ -101,7 +101,7 @@ describe('the season chart', () => {
     });
 
     it('draws the target of a goal', async () => {
-        await renderSquadTab('season', addDefaultGoal(team), matches);
+        await renderSquadTab('season', addDefaultImprovementGoal(team), matches);
 
         expect(screen.getByText('Target ≥ 3')).toBeOnTheScreen();
     });
@@ -111,7 +111,7 @@ describe('the season chart', () => {
         ['Metric', 'Goals'],
         ['Show as', 'Per 40 min'],
     ])('hides that target when %s is %s', async (label, choice) => {
-        await renderSquadTab('season', addDefaultGoal(team), matches);
+        await renderSquadTab('season', addDefaultImprovementGoal(team), matches);
 
         await selectChoice(label, choice);
 

@@ -2,7 +2,7 @@ import { addWeeks } from 'date-fns/addWeeks';
 
 import type { MatchDocument } from '@/domain/schemas/match';
 import type { SquadDocument } from '@/domain/schemas/squad';
-import { addGoal, type GoalDetails } from '@/domain/season/improvementGoals';
+import { addImprovementGoal, type ImprovementGoalDetails } from '@/domain/season/improvementGoals';
 import { computeMatchStats } from '@/domain/stats/matchStats';
 
 import { createContext, type MatchOptions, START_TIME_MS } from './factories';
@@ -36,10 +36,10 @@ export function createSeasonMatches(documents: MatchDocument[]) {
 }
 
 /** Defaults to the squad's ball balance ≥ 3 over 3 matches. */
-export function createGoalDetails(details: Partial<GoalDetails> = {}): GoalDetails {
+export function createImprovementGoalDetails(details: Partial<ImprovementGoalDetails> = {}): ImprovementGoalDetails {
     return { playerId: null, metric: 'ballBalance', comparator: 'gte', target: 3, window: 3, ...details };
 }
 
-export function addDefaultGoal(squadDocument: SquadDocument, details?: Partial<GoalDetails>) {
-    return addGoal(squadDocument, createGoalDetails(details), createContext());
+export function addDefaultImprovementGoal(squadDocument: SquadDocument, details?: Partial<ImprovementGoalDetails>) {
+    return addImprovementGoal(squadDocument, createImprovementGoalDetails(details), createContext());
 }

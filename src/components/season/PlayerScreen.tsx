@@ -6,7 +6,7 @@ import { listGoals } from '@/domain/season/improvementGoals';
 import { listPlayedTotals } from '@/domain/season/seasonMatches';
 import { DEFAULT_TREND_QUERY, type TrendQuery } from '@/domain/season/trend';
 
-import { GoalsCard } from './GoalsCard';
+import { ImprovementGoalsCard } from './ImprovementGoalsCard';
 import { PlayerHeader } from './PlayerHeader';
 import { PlayerMatchesCard } from './PlayerMatchesCard';
 import { PlayerSummaryCard, PlayerTotalsCard } from './PlayerTotalsCards';
@@ -46,7 +46,7 @@ function PlayerSeason({ player, ...loadedSeason }: LoadedSeason & { player: Play
     const events = useMemo(() => matches.flatMap((seasonMatch) => seasonMatch.events), [matches]);
     const matchTotals = listPlayedTotals(matches, playerId);
     const goals = listGoals(squadDocument).filter((goal) => goal.playerId === playerId);
-    const goalsCard = <GoalsCard {...loadedSeason} goals={goals} query={query} />;
+    const goalsCard = <ImprovementGoalsCard {...loadedSeason} goals={goals} query={query} />;
 
     if (matchTotals.length === 0) {
         return (

@@ -10,7 +10,7 @@ import { DEFAULT_TREND_QUERY } from '@/domain/season/trend';
 import { listFinishedMatches } from '@/domain/squad/squadDocument';
 import { routes } from '@/navigation/routes';
 
-import { GoalsCard } from './GoalsCard';
+import { ImprovementGoalsCard } from './ImprovementGoalsCard';
 import { PlayingTimeCard } from './PlayingTimeCard';
 import { SubjectChip } from './SeasonChips';
 import { type LoadedSeason, SeasonLoader } from './SeasonLoader';
@@ -51,7 +51,7 @@ export function SeasonTab({ squadDocument, season }: { squadDocument: SquadDocum
                         />
                     </ListCard>
                 )}
-                <GoalsCard {...loadedSeason} goals={listGoals(squadDocument)} query={query} />
+                <ImprovementGoalsCard {...loadedSeason} goals={listGoals(squadDocument)} query={query} />
                 {squad.mode === 'team' && matchCount > 0 && <PlayingTimeCard {...loadedSeason} />}
             </>
         );

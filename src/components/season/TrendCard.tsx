@@ -6,6 +6,7 @@ import { Divider } from 'react-native-paper';
 
 import type { ImprovementGoal } from '@/domain/schemas/squad';
 import type { Trend, TrendQuery } from '@/domain/season/trend';
+import { isRate } from '@/domain/stats/valueBasis';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/i18n/formatters';
 import { routes } from '@/navigation/routes';
@@ -13,12 +14,11 @@ import { spacing } from '@/styles/dimensions';
 
 import { ReferenceLegend, type ReferenceLine } from './ReferenceLines';
 import { TrendChart } from './TrendChart';
-import { useGoalFormatters } from './useGoalFormatters';
+import { useImprovementGoalFormatters } from './useImprovementGoalFormatters';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { MatchRow } from '../common/MatchRow';
-import { isRate } from '@/domain/stats/valueBasis';
 
 interface TrendCardProps {
     query: TrendQuery;
@@ -36,7 +36,7 @@ export function TrendCard({
 }: TrendCardProps): ReactElement {
     const { t } = useTranslation();
     const { formatDate, formatMetricValue, getMetricLabel } = useFormatters();
-    const { formatCondition } = useGoalFormatters();
+    const { formatCondition } = useImprovementGoalFormatters();
     const [pickedMatchId, setPickedMatchId] = useState<string | null>(null);
     const pickedIndex = points.findIndex((point) => point.match.id === pickedMatchId);
     const selectedIndex = pickedIndex >= 0 ? pickedIndex : points.findLastIndex((point) => point.hasPlayed);

@@ -9,7 +9,7 @@ import { computeMetric } from '../stats/metrics';
 /** Absorbs floating-point error: the mean of 0.7, 0.7 and 0.7 is computed as 0.6999999999999998. */
 const COMPARISON_TOLERANCE = 1e-9;
 
-export type GoalDetails = Pick<ImprovementGoal, 'playerId' | 'metric' | 'comparator' | 'target' | 'window'>;
+export type ImprovementGoalDetails = Pick<ImprovementGoal, 'playerId' | 'metric' | 'comparator' | 'target' | 'window'>;
 
 export interface RecentMean {
     /** The count of matches used, at most window. */
@@ -18,23 +18,27 @@ export interface RecentMean {
     mean: number | null;
 }
 
-export interface GoalProgress extends RecentMean {
+export interface ImprovementGoalProgress extends RecentMean {
     status: 'notEnoughMatches' | 'inProgress' | 'reached';
     /** From 0 to 1. */
     fraction: number;
 }
 
-export function addGoal(document: SquadDocument, details: GoalDetails, context: OperationContext): SquadDocument {
+export function addImprovementGoal(
+    document: SquadDocument,
+    details: ImprovementGoalDetails,
+    context: OperationContext
+): SquadDocument {
     const goal = { id: context.createId(), squadId: document.squad.id, ...details, createdAt: getIsoTimestamp(context) };
     return { ...document, improvementGoals: [...document.improvementGoals, goal] };
 }
 
-export function updateGoal(document: SquadDocument, goalId: string, details: GoalDetails): SquadDocument {
+export function updateImprovementGoal(document: SquadDocument, goalId: string, details: ImprovementGoalDetails): SquadDocument {
     const improvementGoals = document.improvementGoals.map((goal) => (goal.id === goalId ? { ...goal, ...details } : goal));
     return { ...document, improvementGoals };
 }
 
-export function removeGoal(document: SquadDocument, goalId: string): SquadDocument {
+export function removeImprovementGoal(document: SquadDocument, goalId: string): SquadDocument {
     return { ...document, improvementGoals: document.improvementGoals.filter(({ id }) => id !== goalId) };
 }
 
@@ -46,20 +50,20 @@ export function listGoals(document: SquadDocument): ImprovementGoal[] {
 /** Averages metric over the last window matches that playerId played. Undefined ratios are left out of the mean. */
 export function computeRecentMean(
     matches: readonly SeasonMatch[],
-    { playerId, metric, window }: Pick<GoalDetails, 'playerId' | 'metric' | 'window'>
+    { playerId, metric, window }: Pick<ImprovementGoalDetails, 'playerId' | 'metric' | 'window'>
 ): RecentMean {
     const recentTotals = listPlayedTotals(matches, playerId).slice(-window);
     return { matchCount: recentTotals.length, mean: mean(recentTotals, (totals) => computeMetric(metric, totals)) ?? null };
 }
 
-function computeUnmetFraction({ comparator, target }: GoalDetails, meanValue: number): number {
+function computeUnmetFraction({ comparator, target }: ImprovementGoalDetails, meanValue: number): number {
     if (target <= 0) {
         return 1 / (1 + Math.abs(target - meanValue));
     }
     return comparator === 'gte' ? Math.max(0, meanValue / target) : target / meanValue;
 }
 
-export function computeGoalProgress(matches: readonly SeasonMatch[], goal: GoalDetails): GoalProgress {
+export function computeGoalProgress(matches: readonly SeasonMatch[], goal: ImprovementGoalDetails): ImprovementGoalProgress {
     const recent = computeRecentMean(matches, goal);
     if (recent.matchCount < goal.window) {
         return { ...recent, mean: null, status: 'notEnoughMatches', fraction: 0 };

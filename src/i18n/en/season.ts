@@ -38,7 +38,7 @@ export const season = {
         low: 'Low',
         explanation: 'Time on court in the matches each player attended. Low is under half of an even split.',
     },
-    goals: {
+    improvementGoals: {
         title: 'Improvement goals',
         add: 'Add goal',
         emptyMessage: 'Pick one thing to work on, set a target and follow it from match to match.',
@@ -50,7 +50,7 @@ export const season = {
         notEnoughMatches: 'not enough matches',
         matchProgress: '{{played}} of {{window}}',
     },
-    goalForm: {
+    improvementGoalForm: {
         newTitle: 'New goal',
         editTitle: 'Edit goal',
         comparator: 'Aim for',

@@ -41,7 +41,7 @@ export const season: Translation<typeof source> = {
         low: 'Pouco',
         explanation: 'Tempo em quadra nas partidas em que cada um esteve presente. Pouco é menos da metade de uma divisão igual.',
     },
-    goals: {
+    improvementGoals: {
         title: 'Metas',
         add: 'Adicionar meta',
         emptyMessage: 'Escolha algo para trabalhar, defina um valor e acompanhe de partida em partida.',
@@ -53,7 +53,7 @@ export const season: Translation<typeof source> = {
         notEnoughMatches: 'partidas insuficientes',
         matchProgress: '{{played}} de {{window}}',
     },
-    goalForm: {
+    improvementGoalForm: {
         newTitle: 'Nova meta',
         editTitle: 'Editar meta',
         comparator: 'Condição',

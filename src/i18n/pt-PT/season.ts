@@ -30,7 +30,7 @@ export const season: TranslationOverlay<typeof source> = {
         title: 'Tempo em campo',
         explanation: 'Tempo em campo nos jogos em que cada um esteve presente. Pouco é menos de metade de uma divisão igual.',
     },
-    goals: {
+    improvementGoals: {
         title: 'Objetivos',
         add: 'Adicionar objetivo',
         emptyMessage: 'Escolha algo a trabalhar, defina um valor e acompanhe de jogo para jogo.',
@@ -39,7 +39,7 @@ export const season: TranslationOverlay<typeof source> = {
         reached: 'alcançado',
         notEnoughMatches: 'jogos insuficientes',
     },
-    goalForm: {
+    improvementGoalForm: {
         newTitle: 'Novo objetivo',
         editTitle: 'Editar objetivo',
         target: 'Valor por jogo',

@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 
 import { RecordLoader } from '@/components/common/RecordLoader';
 import { SquadLoader } from '@/components/common/SquadLoader';
-import { GoalFormScreen } from '@/components/season/GoalFormScreen';
+import { ImprovementGoalFormScreen } from '@/components/season/ImprovementGoalFormScreen';
 
-export default function EditGoalRoute(): ReactElement {
+export default function EditImprovementGoalRoute(): ReactElement {
     const { goalId } = useLocalSearchParams<{ goalId: string }>();
     return (
         <SquadLoader>
             {(squadDocument) => (
                 <RecordLoader record={squadDocument.improvementGoals.find(({ id }) => id === goalId)}>
-                    {(goal) => <GoalFormScreen squadDocument={squadDocument} goal={goal} />}
+                    {(goal) => <ImprovementGoalFormScreen squadDocument={squadDocument} goal={goal} />}
                 </RecordLoader>
             )}
         </SquadLoader>

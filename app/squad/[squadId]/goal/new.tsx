@@ -2,9 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { SquadLoader } from '@/components/common/SquadLoader';
-import { GoalFormScreen } from '@/components/season/GoalFormScreen';
+import { ImprovementGoalFormScreen } from '@/components/season/ImprovementGoalFormScreen';
 
-export default function NewGoalRoute(): ReactElement {
+export default function NewImprovementGoalRoute(): ReactElement {
     const defaults = useLocalSearchParams<{ playerId?: string; metric?: string }>();
-    return <SquadLoader>{(squadDocument) => <GoalFormScreen squadDocument={squadDocument} defaults={defaults} />}</SquadLoader>;
+    return (
+        <SquadLoader>
+            {(squadDocument) => <ImprovementGoalFormScreen squadDocument={squadDocument} defaults={defaults} />}
+        </SquadLoader>
+    );
 }

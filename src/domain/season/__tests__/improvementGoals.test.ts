@@ -1,18 +1,24 @@
 import { createAthlete, createTeam, getPlayerId } from '@test/support/factories';
 import {
-    addDefaultGoal,
+    addDefaultImprovementGoal,
     buildBallBalanceSeason,
     buildWeeklyMatch,
-    createGoalDetails,
+    createImprovementGoalDetails,
     createSeasonMatches,
 } from '@test/support/seasonBuilder';
 
-import { computeGoalProgress, type GoalDetails, listGoals } from '../improvementGoals';
+import { computeGoalProgress, type ImprovementGoalDetails, listGoals } from '../improvementGoals';
 
 const team = createTeam();
 
-function computeBalanceProgress(ballBalances: Parameters<typeof buildBallBalanceSeason>[1], details?: Partial<GoalDetails>) {
-    return computeGoalProgress(createSeasonMatches(buildBallBalanceSeason(team, ballBalances)), createGoalDetails(details));
+function computeBalanceProgress(
+    ballBalances: Parameters<typeof buildBallBalanceSeason>[1],
+    details?: Partial<ImprovementGoalDetails>
+) {
+    return computeGoalProgress(
+        createSeasonMatches(buildBallBalanceSeason(team, ballBalances)),
+        createImprovementGoalDetails(details)
+    );
 }
 
 function computeAccuracyProgress(shotCounts: [onTarget: number, offTarget: number][], target: number) {
@@ -23,7 +29,7 @@ function computeAccuracyProgress(shotCounts: [onTarget: number, offTarget: numbe
                 .logActions(offTargetCount, 'shot', 7, { outcome: 'off_target' })
                 .finishMatch().document
     );
-    return computeGoalProgress(createSeasonMatches(documents), createGoalDetails({ metric: 'shotAccuracy', target }));
+    return computeGoalProgress(createSeasonMatches(documents), createImprovementGoalDetails({ metric: 'shotAccuracy', target }));
 }
 
 describe('computeGoalProgress', () => {
@@ -103,6 +109,6 @@ describe('computeGoalProgress', () => {
 
 describe('listGoals', () => {
     it('gives a goal of a single-mode squad to the athlete', () => {
-        expect(listGoals(addDefaultGoal(createAthlete()))[0].playerId).toBe('player-7');
+        expect(listGoals(addDefaultImprovementGoal(createAthlete()))[0].playerId).toBe('player-7');
     });
 });

@@ -2,14 +2,14 @@ import type { MatchDocument } from '@/domain/schemas/match';
 import { createDraft, createTeam, getPlayerId } from '@test/support/factories';
 import { launchStore } from '@test/support/fakeServices';
 import { buildMatch } from '@test/support/matchBuilder';
-import { addDefaultGoal } from '@test/support/seasonBuilder';
+import { addDefaultImprovementGoal } from '@test/support/seasonBuilder';
 import { createSeededStorage } from '@test/support/seededStorage';
 import { readStoredMatches, readStoredSquads } from '@test/support/storedDocuments';
 
 import { retrySave } from '../../storage/storageThunks';
 import { archivePlayer, deletePlayer } from '../rosterThunks';
 
-const team = addDefaultGoal(createTeam(), { playerId: getPlayerId(8) });
+const team = addDefaultImprovementGoal(createTeam(), { playerId: getPlayerId(8) });
 const benchPlayer = team.players.find(({ number }) => number === 8);
 
 async function launchTeam(match: MatchDocument) {

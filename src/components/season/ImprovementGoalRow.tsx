@@ -4,30 +4,34 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImprovementGoal } from '@/domain/schemas/squad';
-import type { GoalProgress } from '@/domain/season/improvementGoals';
+import type { ImprovementGoalProgress } from '@/domain/season/improvementGoals';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/i18n/formatters';
 import { routes } from '@/navigation/routes';
 import { spacing } from '@/styles/dimensions';
 
-import { useGoalFormatters } from './useGoalFormatters';
+import { useImprovementGoalFormatters } from './useImprovementGoalFormatters';
 import { AppText } from '../common/AppText';
+import { Caption } from '../common/Caption';
 import { Icon } from '../common/Icon';
 import { ProgressBar } from '../common/ProgressBar';
 import { Touchable } from '../common/Touchable';
-import { Caption } from '../common/Caption';
 
-interface GoalRowProps {
+interface ImprovementGoalRowProps {
     goal: ImprovementGoal;
     subjectName: string;
-    progress: GoalProgress;
+    progress: ImprovementGoalProgress;
 }
 
 /** A goal with its recent average and progress bar. Pressing it opens the goal form. */
-export function GoalRow({ goal, subjectName, progress: { status, mean, matchCount, fraction } }: GoalRowProps): ReactElement {
+export function ImprovementGoalRow({
+    goal,
+    subjectName,
+    progress: { status, mean, matchCount, fraction },
+}: ImprovementGoalRowProps): ReactElement {
     const { t } = useTranslation();
     const { formatMetricValue } = useFormatters();
-    const { formatGoal } = useGoalFormatters();
+    const { formatImprovementGoal } = useImprovementGoalFormatters();
     const isReached = status === 'reached';
     const tone = isReached ? 'positive' : 'primary';
     const meanText = formatMetricValue(goal.metric, mean, 1);
@@ -35,22 +39,25 @@ export function GoalRow({ goal, subjectName, progress: { status, mean, matchCoun
     const isNearlyReached = !isReached && meanText === formatMetricValue(goal.metric, goal.target, 1);
     const details =
         status === 'notEnoughMatches'
-            ? [t('season.goals.notEnoughMatches'), t('season.goals.matchProgress', { played: matchCount, window: goal.window })]
+            ? [
+                  t('season.improvementGoals.notEnoughMatches'),
+                  t('season.improvementGoals.matchProgress', { played: matchCount, window: goal.window }),
+              ]
             : [
-                  t('season.goals.window', { count: goal.window }),
-                  isReached && t('season.goals.reached'),
-                  isNearlyReached && t('season.goals.nearlyReached'),
+                  t('season.improvementGoals.window', { count: goal.window }),
+                  isReached && t('season.improvementGoals.reached'),
+                  isNearlyReached && t('season.improvementGoals.nearlyReached'),
               ];
     return (
         <Touchable
-            accessibilityHint={t('season.goalForm.editTitle')}
+            accessibilityHint={t('season.improvementGoalForm.editTitle')}
             testID="improvement-goal"
             style={styles.goal}
             onPress={() => router.navigate(routes.editImprovementGoal(goal.squadId, goal.id))}
         >
             <View style={styles.row}>
                 <View style={styles.text}>
-                    <AppText variant="subtitle">{formatGoal(goal)}</AppText>
+                    <AppText variant="subtitle">{formatImprovementGoal(goal)}</AppText>
                     <Caption>{joinDetails([subjectName, ...details])}</Caption>
                 </View>
                 {isReached && <Icon name="check-circle" tone="positive" />}
@@ -58,7 +65,7 @@ export function GoalRow({ goal, subjectName, progress: { status, mean, matchCoun
                     {meanText}
                 </AppText>
             </View>
-            <ProgressBar fraction={fraction} label={t('season.goals.progress')} tone={tone} />
+            <ProgressBar fraction={fraction} label={t('season.improvementGoals.progress')} tone={tone} />
         </Touchable>
     );
 }

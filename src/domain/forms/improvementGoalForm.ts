@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { encodeFieldMessage } from './fieldSchemas';
 import { createIntegerSchema, idSchema, LIMITS, type NumberRange } from '../schemas/fields';
 import { comparatorSchema } from '../schemas/squad';
-import type { GoalDetails } from '../season/improvementGoals';
+import type { ImprovementGoalDetails } from '../season/improvementGoals';
 import { getMetric, type MetricFormat } from '../stats/metrics';
 
 const DEFAULT_WINDOW = 3;
@@ -38,7 +38,7 @@ export function toggleSign(text: string): string {
     return MINUS_PATTERN.test(trimmedText) ? trimmedText.replace(MINUS_PATTERN, '') : `−${trimmedText.replace(PLUS_PATTERN, '')}`;
 }
 
-export const goalFormSchema = z
+export const improvementGoalFormSchema = z
     .object({
         playerId: idSchema.nullable(),
         metric: idSchema,
@@ -46,24 +46,24 @@ export const goalFormSchema = z
         target: z.string(),
         window: createIntegerSchema(LIMITS.goalWindow),
     })
-    .transform((values, context): GoalDetails => {
+    .transform((values, context): ImprovementGoalDetails => {
         const { format } = getMetric(values.metric);
         const { min, max } = TARGET_RANGES[format];
         const target = parseTarget(values.target, format);
         if (target === null || target < min || target > max) {
-            const key = target === null ? 'season.goalForm.targetInvalid' : 'season.goalForm.targetRange';
+            const key = target === null ? 'season.improvementGoalForm.targetInvalid' : 'season.improvementGoalForm.targetRange';
             context.addIssue({ code: 'custom', path: ['target'], message: encodeFieldMessage(key, { min, max }) });
             return z.NEVER;
         }
         return { ...values, target: target / getTargetScale(values.metric) };
     });
 
-export type GoalFormInput = z.input<typeof goalFormSchema>;
+export type ImprovementGoalFormInput = z.input<typeof improvementGoalFormSchema>;
 
-export function getDefaultComparator(metricId: string): GoalDetails['comparator'] {
+export function getDefaultComparator(metricId: string): ImprovementGoalDetails['comparator'] {
     return getMetric(metricId).isLowerBetter ? 'lte' : 'gte';
 }
 
-export function getNewGoalFormInput(playerId: string | null, metric: string): GoalFormInput {
+export function getNewImprovementGoalFormInput(playerId: string | null, metric: string): ImprovementGoalFormInput {
     return { playerId, metric, comparator: getDefaultComparator(metric), target: '', window: DEFAULT_WINDOW };
 }

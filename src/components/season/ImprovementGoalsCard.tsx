@@ -10,26 +10,31 @@ import type { TrendQuery } from '@/domain/season/trend';
 import { routes } from '@/navigation/routes';
 import { spacing } from '@/styles/dimensions';
 
-import { GoalRow } from './GoalRow';
+import { ImprovementGoalRow } from './ImprovementGoalRow';
 import type { LoadedSeason } from './SeasonLoader';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 
-interface GoalsCardProps extends LoadedSeason {
+interface ImprovementGoalsCardProps extends LoadedSeason {
     goals: ImprovementGoal[];
     /** A new goal starts from the subject and the metric of this query. */
     query: TrendQuery;
 }
 
-export function GoalsCard({ squadDocument, matches, goals, query: { playerId, metricId } }: GoalsCardProps): ReactElement {
+export function ImprovementGoalsCard({
+    squadDocument,
+    matches,
+    goals,
+    query: { playerId, metricId },
+}: ImprovementGoalsCardProps): ReactElement {
     const { t } = useTranslation();
     const defaults = playerId === null ? { metric: metricId } : { metric: metricId, playerId };
     return (
-        <ListCard title={t('season.goals.title')}>
+        <ListCard title={t('season.improvementGoals.title')}>
             {goals.map((goal) => (
-                <GoalRow
+                <ImprovementGoalRow
                     key={goal.id}
                     goal={goal}
                     subjectName={findSubject(squadDocument, goal.playerId)?.name ?? t('common.modes.team')}
@@ -38,11 +43,11 @@ export function GoalsCard({ squadDocument, matches, goals, query: { playerId, me
             ))}
             {goals.length === 0 && (
                 <AppText tone="muted" style={styles.emptyMessage}>
-                    {t('season.goals.emptyMessage')}
+                    {t('season.improvementGoals.emptyMessage')}
                 </AppText>
             )}
             <ListRow
-                title={t('season.goals.add')}
+                title={t('season.improvementGoals.add')}
                 titleTone="primary"
                 leading={<Icon name="plus" size={24} tone="primary" />}
                 trailing={null}

@@ -1,10 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDefaultComparator, getNewGoalFormInput, type GoalFormInput, goalFormSchema } from '@/domain/forms/goalForm';
+import {
+    getDefaultComparator,
+    getNewImprovementGoalFormInput,
+    type ImprovementGoalFormInput,
+    improvementGoalFormSchema,
+} from '@/domain/forms/improvementGoalForm';
 import { LIMITS } from '@/domain/schemas/fields';
 import { comparatorSchema, type ImprovementGoal, type SquadDocument } from '@/domain/schemas/squad';
-import { addGoal, type GoalDetails, removeGoal, updateGoal } from '@/domain/season/improvementGoals';
+import {
+    addImprovementGoal,
+    type ImprovementGoalDetails,
+    removeImprovementGoal,
+    updateImprovementGoal,
+} from '@/domain/season/improvementGoals';
 import { findSubjectId } from '@/domain/season/subject';
 import { DEFAULT_TREND_QUERY } from '@/domain/season/trend';
 import { useGuardedForm } from '@/hooks/useGuardedForm';
@@ -13,9 +23,9 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { navigateBack } from '@/navigation/routes';
 import { updateSquad } from '@/state/squads/squadThunks';
 
-import { GoalTargetField } from './GoalTargetField';
+import { ImprovementGoalTargetField } from './ImprovementGoalTargetField';
 import { useMetricChoices, useSubjectChoices } from './useChoices';
-import { COMPARATOR_SYMBOLS, useGoalFormatters } from './useGoalFormatters';
+import { COMPARATOR_SYMBOLS, useImprovementGoalFormatters } from './useImprovementGoalFormatters';
 import { Card } from '../common/Card';
 import { ChoiceField } from '../forms/ChoiceField';
 import { DeleteButton } from '../forms/DeleteButton';
@@ -23,7 +33,7 @@ import { FormScreen } from '../forms/FormScreen';
 import { SelectField } from '../forms/SelectField';
 import { StepperField } from '../forms/StepperField';
 
-interface GoalFormScreenProps {
+interface ImprovementGoalFormScreenProps {
     squadDocument: SquadDocument;
     /** The goal to edit. Without it the form creates one. */
     goal?: ImprovementGoal;
@@ -31,23 +41,23 @@ interface GoalFormScreenProps {
     defaults?: { playerId?: string; metric?: string };
 }
 
-export function GoalFormScreen({ squadDocument, goal, defaults }: GoalFormScreenProps): ReactElement {
+export function ImprovementGoalFormScreen({ squadDocument, goal, defaults }: ImprovementGoalFormScreenProps): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const { showSnackbar } = useOverlays();
-    const { formatTarget, formatGoal } = useGoalFormatters();
+    const { formatTarget, formatImprovementGoal } = useImprovementGoalFormatters();
     const { squad, players } = squadDocument;
     const metricChoices = useMetricChoices();
     const defaultMetricId = metricChoices.find(({ value }) => value === defaults?.metric)?.value ?? DEFAULT_TREND_QUERY.metricId;
-    const initialInput: GoalFormInput = goal
+    const initialInput: ImprovementGoalFormInput = goal
         ? { ...goal, playerId: findSubjectId(squadDocument, goal.playerId), target: formatTarget(goal) }
-        : getNewGoalFormInput(findSubjectId(squadDocument, defaults?.playerId), defaultMetricId);
-    const { form, submitForm, completeForm } = useGuardedForm(goalFormSchema, initialInput);
+        : getNewImprovementGoalFormInput(findSubjectId(squadDocument, defaults?.playerId), defaultMetricId);
+    const { form, submitForm, completeForm } = useGuardedForm(improvementGoalFormSchema, initialInput);
     const { control } = form;
     const subjectChoices = useSubjectChoices(players.filter(({ id, archived }) => !archived || id === initialInput.playerId));
     const comparatorChoices = comparatorSchema.options.map((value) => ({
         value,
-        label: `${COMPARATOR_SYMBOLS[value]} ${t(`season.goalForm.comparators.${value}`)}`,
+        label: `${COMPARATOR_SYMBOLS[value]} ${t(`season.improvementGoalForm.comparators.${value}`)}`,
     }));
 
     function applyMetricDefaults(metricId: string): void {
@@ -55,23 +65,26 @@ export function GoalFormScreen({ squadDocument, goal, defaults }: GoalFormScreen
         form.clearErrors('target');
     }
 
-    function saveGoal(details: GoalDetails): void {
+    function saveImprovementGoal(details: ImprovementGoalDetails): void {
         dispatch(
             updateSquad(squad.id, (document, context) =>
-                goal ? updateGoal(document, goal.id, details) : addGoal(document, details, context)
+                goal ? updateImprovementGoal(document, goal.id, details) : addImprovementGoal(document, details, context)
             )
         );
-        showSnackbar({ message: t('season.goalForm.saved', { goal: formatGoal(details) }) });
+        showSnackbar({ message: t('season.improvementGoalForm.saved', { goal: formatImprovementGoal(details) }) });
         navigateBack();
     }
 
-    function deleteGoal(goalId: string): void {
+    function deleteImprovementGoal(goalId: string): void {
         navigateBack();
-        dispatch(updateSquad(squad.id, (document) => removeGoal(document, goalId)));
+        dispatch(updateSquad(squad.id, (document) => removeImprovementGoal(document, goalId)));
     }
 
     return (
-        <FormScreen title={t(goal ? 'season.goalForm.editTitle' : 'season.goalForm.newTitle')} onSave={() => submitForm(saveGoal)}>
+        <FormScreen
+            title={t(goal ? 'season.improvementGoalForm.editTitle' : 'season.improvementGoalForm.newTitle')}
+            onSave={() => submitForm(saveImprovementGoal)}
+        >
             <Card>
                 {squad.mode === 'team' && (
                     <SelectField
@@ -93,24 +106,24 @@ export function GoalFormScreen({ squadDocument, goal, defaults }: GoalFormScreen
                 <ChoiceField
                     control={control}
                     name="comparator"
-                    label={t('season.goalForm.comparator')}
+                    label={t('season.improvementGoalForm.comparator')}
                     choices={comparatorChoices}
                 />
-                <GoalTargetField form={form} squadDocument={squadDocument} />
+                <ImprovementGoalTargetField form={form} squadDocument={squadDocument} />
                 <StepperField
                     control={control}
                     name="window"
-                    label={t('season.goalForm.window')}
-                    hint={t('season.goalForm.windowHint')}
+                    label={t('season.improvementGoalForm.window')}
+                    hint={t('season.improvementGoalForm.windowHint')}
                     range={LIMITS.goalWindow}
                 />
             </Card>
             {goal && (
                 <DeleteButton
-                    title={t('season.goalForm.deleteTitle')}
-                    message={t('season.goalForm.deleteMessage', { goal: formatGoal(goal) })}
+                    title={t('season.improvementGoalForm.deleteTitle')}
+                    message={t('season.improvementGoalForm.deleteMessage', { goal: formatImprovementGoal(goal) })}
                     testID="delete-improvement-goal"
-                    onConfirm={() => completeForm(() => deleteGoal(goal.id))}
+                    onConfirm={() => completeForm(() => deleteImprovementGoal(goal.id))}
                 />
             )}
         </FormScreen>

@@ -1,8 +1,8 @@
 import { decodeFieldMessage } from '../fieldSchemas';
-import { getNewGoalFormInput, goalFormSchema, toggleSign } from '../goalForm';
+import { getNewImprovementGoalFormInput, improvementGoalFormSchema, toggleSign } from '../improvementGoalForm';
 
 function parseTarget(metricId: string, target: string) {
-    return goalFormSchema.safeParse({ ...getNewGoalFormInput(null, metricId), target });
+    return improvementGoalFormSchema.safeParse({ ...getNewImprovementGoalFormInput(null, metricId), target });
 }
 
 function getTargetMessage(metricId: string, target: string) {
@@ -32,7 +32,7 @@ describe('the target of a goal', () => {
     it.each(['', ' ', '−', ',', 'three', '1e2', '0x10', '1,2,3', '1 2', '1.000', '--2', '60%'])(
         'rejects "%s" for a count',
         (text) => {
-            expect(getTargetMessage('ballBalance', text).key).toBe('season.goalForm.targetInvalid');
+            expect(getTargetMessage('ballBalance', text).key).toBe('season.improvementGoalForm.targetInvalid');
         }
     );
 
@@ -42,7 +42,7 @@ describe('the target of a goal', () => {
         ['conversion', '101', { min: 0, max: 100 }],
         ['minutes', '121', { min: 0, max: 120 }],
     ])('for %s rejects "%s" as outside %j', (metricId, text, values) => {
-        expect(getTargetMessage(metricId, text)).toEqual({ key: 'season.goalForm.targetRange', values });
+        expect(getTargetMessage(metricId, text)).toEqual({ key: 'season.improvementGoalForm.targetRange', values });
     });
 });
 
