@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { actionColors, liveColors } from '@/styles/colors';
 import { radius, spacing } from '@/styles/dimensions';
 
-import { useLiveLayout } from './liveLayout';
+import { useLiveLayout } from './useLiveLayout';
 import { AlertText } from '../common/AlertText';
 
 const EMPHASIS_COLORS = {

@@ -6,7 +6,7 @@ import type { ColorRole } from '@/styles/colors';
 import { spacing } from '@/styles/dimensions';
 import { useAppTheme } from '@/styles/theme';
 
-import { useLiveLayout } from './liveLayout';
+import { useLiveLayout } from './useLiveLayout';
 import { LiveTouchable, type LiveTouchableProps } from './LiveTouchable';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';

@@ -10,7 +10,7 @@ import { liveTheme } from '@/styles/theme';
 
 import { LiveBoard } from './board/LiveBoard';
 import { CoveredView } from './CoveredView';
-import { LIVE_GAP, useLiveLayout } from './liveLayout';
+import { LIVE_GAP, useLiveLayout } from './useLiveLayout';
 import { LiveMatchProvider } from './LiveMatchContext';
 import { PanelContent } from './panels/PanelContent';
 import { Scoreboard } from './scoreboard/Scoreboard';

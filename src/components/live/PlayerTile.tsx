@@ -7,10 +7,10 @@ import { selectLineup, selectPlayingTimeMs } from '@/state/live/liveSelectors';
 import { spacing } from '@/styles/dimensions';
 import { useAppTheme } from '@/styles/theme';
 
-import { useLiveLayout } from './liveLayout';
 import { useLiveMatch, useLiveSelector } from './LiveMatchContext';
 import { LiveTouchable, type LiveTouchableProps } from './LiveTouchable';
 import { type DurationSelector, RunningTime } from './RunningTime';
+import { useLiveLayout } from './useLiveLayout';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 

@@ -6,9 +6,9 @@ import { TEAM_SLOT_COUNT } from '@/domain/match/lineup';
 import { spacing } from '@/styles/dimensions';
 
 import { CellGrid } from './CellGrid';
-import { useLiveLayout } from './liveLayout';
 import { useLiveMatch } from './LiveMatchContext';
 import { PlayerTile } from './PlayerTile';
+import { useLiveLayout } from './useLiveLayout';
 import { AppText } from '../common/AppText';
 
 const MAX_LANDSCAPE_COLUMN_COUNT = 8;

@@ -9,7 +9,7 @@ import { HeatmapTab, type HeatmapSelection } from './HeatmapTab';
 import { PlayerCards } from './PlayerCards';
 import { ReportHeader } from './ReportHeader';
 import type { LoadedReport } from './ReportLoader';
-import { ScoreLine } from './ScoreLine';
+import { ScoreHeadline } from './ScoreHeadline';
 import { SummaryTab } from './SummaryTab';
 import { TeamPlayersTab } from './TeamPlayersTab';
 import { useLocalizer } from './useLocalizer';
@@ -42,7 +42,7 @@ export function MatchReportScreen({ report, squad }: LoadedReport): ReactElement
             actions={[{ ...shareAction, testID: 'share-match' }]}
             tabs={<HeaderTabs label={t('report.title')} choices={tabChoices} value={tab} onChange={setTab} />}
         >
-            <ScoreLine match={match} squad={squad} caption={formatMatchDetails(localizer, report)} />
+            <ScoreHeadline match={match} squad={squad} caption={formatMatchDetails(localizer, report)} />
         </ReportHeader>
     );
 

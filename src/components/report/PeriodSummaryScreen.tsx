@@ -9,16 +9,16 @@ import { formatScorers, formatTeamGoalNote } from '@/i18n/reportText/matchText';
 import { updateMatch } from '@/state/matches/matchThunks';
 
 import { ContributionCard, UnusedPlayersCard } from './ContributionCards';
-import { Caption } from '../common/Caption';
-import { KeyEventsCard } from './GoalCards';
+import { KeyEventsCard } from './KeyEventsCard';
 import { KpiTableCard } from './KpiTableCard';
 import { MetricGrid } from './MetricGrid';
 import { ReportHeader } from './ReportHeader';
 import type { LoadedReport } from './ReportLoader';
-import { ScoreLine } from './ScoreLine';
+import { ScoreHeadline } from './ScoreHeadline';
 import { TimeBandsCard } from './TimeBandsCard';
 import { useLocalizer } from './useLocalizer';
 import { AppButton } from '../common/AppButton';
+import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
 import { Screen } from '../common/Screen';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -53,7 +53,7 @@ export function PeriodSummaryScreen({ report, squad }: LoadedReport): ReactEleme
         <Screen
             header={
                 <ReportHeader match={match} title={title}>
-                    <ScoreLine match={match} squad={squad} caption={formatScorers(localizer, report)} />
+                    <ScoreHeadline match={match} squad={squad} caption={formatScorers(localizer, report)} />
                 </ReportHeader>
             }
             footer={

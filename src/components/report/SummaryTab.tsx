@@ -5,14 +5,15 @@ import { listHeadlineMetricIds } from '@/domain/report/reportMetrics';
 import type { BuiltInMetricId } from '@/domain/stats/metrics';
 import { formatSummary, formatTeamGoalNote } from '@/i18n/reportText/matchText';
 
+import { AttackTypesCard } from './AttackTypesCard';
 import { ContributionCard } from './ContributionCards';
-import { Caption } from '../common/Caption';
-import { AttackTypesCard, KeyEventsCard } from './GoalCards';
+import { KeyEventsCard } from './KeyEventsCard';
 import { KpiTableCard } from './KpiTableCard';
 import { MetricGrid } from './MetricGrid';
 import { TimeBandsCard } from './TimeBandsCard';
 import { useLocalizer } from './useLocalizer';
 import { AppText } from '../common/AppText';
+import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
 import { MetricRow } from '../common/KpiRow';
 

@@ -16,7 +16,7 @@ import { MetricRow } from '../common/KpiRow';
 import { HeatmapCourt } from '../court/HeatmapCourt';
 import { PlayerHeadline } from '../report/PlayerHeadline';
 import type { LoadedReport } from '../report/ReportLoader';
-import { ScoreLine } from '../report/ScoreLine';
+import { ScoreHeadline } from '../report/ScoreHeadline';
 import { useLocalizer } from '../report/useLocalizer';
 
 export function ShareMatchScreen({ report, squad }: LoadedReport): ReactElement {
@@ -39,7 +39,7 @@ export function ShareMatchScreen({ report, squad }: LoadedReport): ReactElement 
             imageCaption={formatMatchDetails(localizer, { match, halfTimeScore: null })}
             createPdf={createPdf}
         >
-            <ScoreLine match={match} squad={squad} caption={formatScorers(localizer, report)} maxCaptionLineCount={8} />
+            <ScoreHeadline match={match} squad={squad} caption={formatScorers(localizer, report)} maxCaptionLineCount={8} />
             {athlete ? (
                 <PlayerHeadline player={athlete} />
             ) : (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { formatScore } from '@/domain/match/score';
 import type { Match } from '@/domain/schemas/match';
 import type { Season, SquadDocument } from '@/domain/schemas/squad';
-import { computeSeasonRecord } from '@/domain/squad/record';
+import { computeSeasonRecord } from '@/domain/season/seasonRecord';
 import { listFinishedMatches } from '@/domain/squad/squadDocument';
 import { useDeleteMatch } from '@/hooks/useDeleteMatch';
 import { useAppSelector } from '@/hooks/useStore';

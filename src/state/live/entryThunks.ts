@@ -4,12 +4,13 @@ import { flipPeriodDirection } from '@/domain/match/location';
 import { getCurrentTime } from '@/domain/match/matchTime';
 import { substitutePlayers, type Substitution, toggleAthleteOnCourt } from '@/domain/match/substitutions';
 
-import { catchRuleError, ignoreRepeatedTap } from './liveOperations';
 import { entryFlowReset, type LivePanel, panelOpened } from './liveSlice';
+import { ignoreRepeatedTap } from './repeatedTapThunks';
 import { selectLoadedMatchDocument } from '../matches/matchSelectors';
 import { type MatchOperation, readCurrentDocument, updateMatch } from '../matches/matchThunks';
 import { playHaptic } from '../settings/settingsThunks';
 import type { AppThunk } from '../store';
+import { catchRuleError } from './violationThunks';
 
 /** Applies operation and returns to the board. A refused operation leaves the open panel as it is, with a notice. */
 export function changeEntries(matchId: string, operation: MatchOperation): AppThunk {

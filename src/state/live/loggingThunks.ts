@@ -4,9 +4,10 @@ import { createActionInput, getImpliedPlayerId, getNextPrompt, isPlayerButton, t
 import { type CourtLocation, orientLocation } from '@/domain/match/location';
 import { logAction } from '@/domain/match/logging';
 
-import { acceptTap, catchRuleError, isRepeatedTap, reportViolation } from './liveOperations';
 import { selectCurrentPeriod, selectLineup, selectMatch, selectPromptEvent } from './liveSelectors';
 import { entryFlowReset, panelOpened, promptAdvanced, selectPrompt, selectSelectedPlayerId } from './liveSlice';
+import { acceptTap, isRepeatedTap } from './repeatedTapThunks';
+import { catchRuleError, reportViolation } from './violationThunks';
 import { interruptionDismissed, selectInterruption } from '../clock/clockSlice';
 import { selectLoadedMatchDocument } from '../matches/matchSelectors';
 import { readCurrentDocument, saveMatchDocument, updateMatch } from '../matches/matchThunks';

@@ -1,22 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { createActionInput, isPlayerButton, listButtonIds } from '@/domain/match/entryFlow';
+import { createActionInput, isPlayerButton } from '@/domain/match/entryFlow';
 import { useAppDispatch } from '@/hooks/useStore';
 import { pressActionButton } from '@/state/live/loggingThunks';
-import { selectLoadedMatchDocument } from '@/state/matches/matchSelectors';
 import { getActionAppearance } from '@/styles/actionAppearance';
 
 import { LiveButton } from '../LiveButton';
-import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
+import { useLiveMatch } from '../LiveMatchContext';
 import { useLiveText } from '../useLiveText';
-
-export function useButtonIds(): ReturnType<typeof listButtonIds> {
-    const { mode } = useLiveMatch();
-    const isOutfieldAthlete = useLiveSelector(
-        (state, matchId) => mode === 'single' && !selectLoadedMatchDocument(state, matchId).appearances[0].isGoalkeeper
-    );
-    return listButtonIds(mode, isOutfieldAthlete);
-}
 
 /** A player's action has the colour of its type; one that only moves the score is neutral. */
 export function ActionButton({ buttonId }: { buttonId: string }): ReactElement {

@@ -6,9 +6,10 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { moreToggled, selectIsMoreOpen } from '@/state/live/liveSlice';
 import { liveColors } from '@/styles/colors';
 
-import { ActionButton, useButtonIds } from './ActionButton';
+import { ActionButton } from './ActionButton';
 import { CellGrid } from '../CellGrid';
 import { LiveButton } from '../LiveButton';
+import { useButtonIds } from './useButtonIds';
 
 export function ActionGrid({ style }: Pick<ViewProps, 'style'>): ReactElement {
     const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { radius, spacing } from '@/styles/dimensions';
 
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
-import { useLiveLayout } from '../liveLayout';
+import { useLiveLayout } from '../useLiveLayout';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 import { LiveTouchable } from '../LiveTouchable';
 import { RunningTime } from '../RunningTime';

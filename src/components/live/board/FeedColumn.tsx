@@ -14,8 +14,8 @@ import { Feed } from './Feed';
 import { PromptAnswers } from './PromptAnswers';
 import { UnsavedIndicator } from '../../common/UnsavedIndicator';
 import { LiveButton } from '../LiveButton';
-import { useLiveLayout } from '../liveLayout';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
+import { useLiveLayout } from '../useLiveLayout';
 
 export function FeedColumn(): ReactElement {
     const { t } = useTranslation();

@@ -13,8 +13,8 @@ import { MoreActionsHost } from './MoreActions';
 import { PlayerStrip } from './PlayerStrip';
 import { SideRail } from './SideRail';
 import { MetricRow } from '../../common/KpiRow';
-import { LIVE_GAP, useLiveLayout } from '../liveLayout';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
+import { LIVE_GAP, useLiveLayout } from '../useLiveLayout';
 
 const TABLET_METRIC_IDS = ['shots', 'shotAccuracy', 'conversion', 'recoveries', 'losses', 'ballBalance'];
 

@@ -15,9 +15,9 @@ import { CourtHint } from './CourtHint';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 import { AttackDirectionLabel } from '../../court/AttackDirectionLabel';
-import { useLiveLayout } from '../liveLayout';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 import { TappableCourt } from '../TappableCourt';
+import { useLiveLayout } from '../useLiveLayout';
 
 const MARKER_DURATION_MS = 2000;
 /** Keeps the corner labels inside the touchlines. */

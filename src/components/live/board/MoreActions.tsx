@@ -6,13 +6,14 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { panelClosed, selectIsMoreOpen, selectNotice } from '@/state/live/liveSlice';
 import { selectCustomActionTypes } from '@/state/settings/settingsSlice';
 
-import { ActionButton, useButtonIds } from './ActionButton';
+import { ActionButton } from './ActionButton';
 import { CellGrid } from '../CellGrid';
 import { CoveredView } from '../CoveredView';
 import { HintPill } from '../HintPill';
 import { LiveButton } from '../LiveButton';
-import { useLiveLayout } from '../liveLayout';
+import { useLiveLayout } from '../useLiveLayout';
 import { useLiveText } from '../useLiveText';
+import { useButtonIds } from './useButtonIds';
 
 const MIN_COLUMN_COUNT = 3;
 const MAX_LANDSCAPE_ROW_COUNT = 3;

@@ -14,11 +14,11 @@ import { type ColorRole, liveColors } from '@/styles/colors';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 import { CellGrid } from '../CellGrid';
-import { useLiveLayout } from '../liveLayout';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 import { LiveTouchable } from '../LiveTouchable';
 import { PlayerTile } from '../PlayerTile';
 import { RunningTime } from '../RunningTime';
+import { useLiveLayout } from '../useLiveLayout';
 
 export function PlayerStrip({ style }: Pick<ViewProps, 'style'>): ReactElement {
     const slots = useLiveSelector((state, matchId) => selectLineup(state, matchId).slots, shallowEqual);

@@ -9,8 +9,8 @@ import { panelOpened } from '@/state/live/liveSlice';
 import { ActionButton } from './ActionButton';
 import { CellGrid } from '../CellGrid';
 import { LiveButton } from '../LiveButton';
-import { useLiveLayout } from '../liveLayout';
 import { useLiveMatch } from '../LiveMatchContext';
+import { useLiveLayout } from '../useLiveLayout';
 
 export function SideRail(): ReactElement {
     const { t } = useTranslation();

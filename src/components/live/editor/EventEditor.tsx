@@ -7,7 +7,6 @@ import type { EventDetails } from '@/domain/match/corrections';
 import { isPlayerButton } from '@/domain/match/entryFlow';
 import { type EventDraft, resolveEventDraft } from '@/domain/match/eventDraft';
 import { useAppDispatch } from '@/hooks/useStore';
-import { reportViolation } from '@/state/live/liveOperations';
 import { noticeChanged } from '@/state/live/liveSlice';
 import { selectLoadedMatchDocument } from '@/state/matches/matchSelectors';
 import { spacing } from '@/styles/dimensions';
@@ -20,9 +19,10 @@ import { TimeField } from './TimeField';
 import { type EventField, useEventFields } from './useEventFields';
 import { AppText } from '../../common/AppText';
 import { LiveButton } from '../LiveButton';
-import { LIVE_GAP, useLiveLayout } from '../liveLayout';
+import { LIVE_GAP, useLiveLayout } from '../useLiveLayout';
 import { useLiveSelector } from '../LiveMatchContext';
 import { Panel, PanelBody, PanelFooter, PanelHeading } from '../panels/Panel';
+import { reportViolation } from '@/state/live/violationThunks';
 
 /** The editor's court relative to the board's, leaving room for the time row and the footer under it. */
 const COURT_SCALE = 0.8;

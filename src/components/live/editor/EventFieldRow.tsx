@@ -7,8 +7,8 @@ import { spacing } from '@/styles/dimensions';
 import { ChoiceButton } from './ChoiceGrid';
 import type { EventField } from './useEventFields';
 import { LiveButton } from '../LiveButton';
-import { useLiveLayout } from '../liveLayout';
 import { PanelHeading } from '../panels/Panel';
+import { useLiveLayout } from '../useLiveLayout';
 
 interface EventFieldRowProps<Value> {
     field: EventField<Value> | null;

@@ -3,29 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { MatchTime } from '@/domain/match/entries';
-import { clampToPlayedTime, listPlayedPeriods } from '@/domain/match/matchTime';
+import { listPlayedPeriods } from '@/domain/match/matchTime';
 import { formatClock } from '@/domain/time';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useAppDispatch } from '@/hooks/useStore';
 import { selectMatch } from '@/state/live/liveSelectors';
-import { readCurrentDocument } from '@/state/matches/matchThunks';
 
 import { ChoiceGrid } from './ChoiceGrid';
 import { AppText } from '../../common/AppText';
-import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
+import { useLiveSelector } from '../LiveMatchContext';
+import { usePlayedTimeClamp } from './usePlayedTimeClamp';
 import { TimeSteppers } from '../panels/TimeSteppers';
 
 export interface TimeEditorProps {
     time: MatchTime;
     onChange: (time: MatchTime) => void;
-}
-
-/** Returns a function that limits a time to what has been played at the moment of the call. */
-export function usePlayedTimeClamp(): (time: MatchTime) => MatchTime {
-    const dispatch = useAppDispatch();
-    const { matchId } = useLiveMatch();
-    return (time) => clampToPlayedTime(dispatch(readCurrentDocument(matchId)).match, time);
 }
 
 /** Picks a period that was played and a time within it. */

@@ -7,10 +7,11 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { selectMatch } from '@/state/live/liveSelectors';
 import { liveColors } from '@/styles/colors';
 
-import { type TimeEditorProps, usePlayedTimeClamp } from './TimeEditor';
+import type { TimeEditorProps } from './TimeEditor';
 import { AppText } from '../../common/AppText';
 import { useLiveSelector } from '../LiveMatchContext';
 import { LiveTouchable } from '../LiveTouchable';
+import { usePlayedTimeClamp } from './usePlayedTimeClamp';
 import { TimeStepButton } from '../panels/TimeSteppers';
 
 const STEP_MS = 10 * SECOND_MS;

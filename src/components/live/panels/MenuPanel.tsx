@@ -15,11 +15,11 @@ import { updateMatch } from '@/state/matches/matchThunks';
 import { spacing } from '@/styles/dimensions';
 
 import { Panel, PanelBody, PanelFooter, PanelHeading } from './Panel';
+import { Caption } from '../../common/Caption';
 import { CellGrid } from '../CellGrid';
 import { LiveButton } from '../LiveButton';
-import { useLiveLayout } from '../liveLayout';
 import { useLiveSelector } from '../LiveMatchContext';
-import { Caption } from '../../common/Caption';
+import { useLiveLayout } from '../useLiveLayout';
 
 export function MenuPanel(): ReactElement {
     const { t } = useTranslation();

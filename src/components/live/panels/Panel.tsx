@@ -9,7 +9,7 @@ import { spacing } from '@/styles/dimensions';
 import { AppText } from '../../common/AppText';
 import { HintPill } from '../HintPill';
 import { LiveButton } from '../LiveButton';
-import { LIVE_GAP, useLiveLayout } from '../liveLayout';
+import { LIVE_GAP, useLiveLayout } from '../useLiveLayout';
 import { useLiveText } from '../useLiveText';
 
 /** The frame of a panel. It shows why the panel's last operation was refused. */

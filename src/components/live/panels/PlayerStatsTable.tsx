@@ -11,7 +11,7 @@ import { liveColors } from '@/styles/colors';
 
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
-import { useLiveLayout } from '../liveLayout';
+import { useLiveLayout } from '../useLiveLayout';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 import { RunningTime } from '../RunningTime';
 

@@ -15,8 +15,8 @@ import { KpiTile } from '../../common/KpiRow';
 import { CellGrid } from '../CellGrid';
 import { ChoiceGrid } from '../editor/ChoiceGrid';
 import { LiveButton } from '../LiveButton';
-import { useLiveLayout } from '../liveLayout';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
+import { useLiveLayout } from '../useLiveLayout';
 
 const KEY_METRIC_IDS = ['shots', 'shotAccuracy', 'conversion', 'ballBalance', 'saves'];
 /** Shown where there is room: on a tablet, or with no player table. */

@@ -14,7 +14,7 @@ import { panelOpened } from '@/state/live/liveSlice';
 
 import { Panel, PanelBody, PanelFooter } from './Panel';
 import { LiveButton } from '../LiveButton';
-import { LIVE_GAP, useLiveLayout } from '../liveLayout';
+import { LIVE_GAP, useLiveLayout } from '../useLiveLayout';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 import { SubstitutionPicker } from '../SubstitutionPicker';
 

@@ -5,7 +5,7 @@ import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { CellGrid } from '../CellGrid';
 import { LiveButton } from '../LiveButton';
-import { useLiveLayout } from '../liveLayout';
+import { useLiveLayout } from '../useLiveLayout';
 
 const STEPS_MS = [-MINUTE_MS, -10 * SECOND_MS, -SECOND_MS, SECOND_MS, 10 * SECOND_MS, MINUTE_MS];
 

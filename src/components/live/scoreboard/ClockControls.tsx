@@ -6,18 +6,18 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch } from '@/hooks/useStore';
 import { selectClockMs } from '@/state/clock/clockSelectors';
 import { toggleClock } from '@/state/clock/clockThunks';
-import { ignoreRepeatedTap } from '@/state/live/liveOperations';
 import { selectIsClockRunning, selectMatch } from '@/state/live/liveSelectors';
 import { panelOpened } from '@/state/live/liveSlice';
+import { ignoreRepeatedTap } from '@/state/live/repeatedTapThunks';
 import { actionColors } from '@/styles/colors';
 import { spacing } from '@/styles/dimensions';
 
 import { AppText } from '../../common/AppText';
 import { LiveButton } from '../LiveButton';
-import { useLiveLayout } from '../liveLayout';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 import { LiveTouchable } from '../LiveTouchable';
 import { RunningTime } from '../RunningTime';
+import { useLiveLayout } from '../useLiveLayout';
 
 export function ClockControls(): ReactElement {
     const { t } = useTranslation();

@@ -9,9 +9,9 @@ import { liveColors } from '@/styles/colors';
 
 import { ClockControls } from './ClockControls';
 import { EndPeriodButton } from './EndPeriodButton';
-import { ScoreLine } from './ScoreLine';
+import { LiveScoreLine } from './LiveScoreLine';
 import { LiveButton } from '../LiveButton';
-import { LIVE_GAP, useLiveLayout } from '../liveLayout';
+import { LIVE_GAP, useLiveLayout } from '../useLiveLayout';
 
 export function Scoreboard(): ReactElement {
     const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function Scoreboard(): ReactElement {
                     testID="leave-match"
                     onPress={navigateBack}
                 />
-                <ScoreLine />
+                <LiveScoreLine />
                 {!isPortrait && clockRow}
                 <LiveButton
                     layout="icon"

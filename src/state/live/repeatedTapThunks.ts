@@ -1,7 +1,4 @@
-import { MatchRuleError, type MatchRuleViolation } from '@/domain/match/ruleError';
-
-import { noticeChanged, selectLastTap, tapAccepted } from './liveSlice';
-import { playHaptic } from '../settings/settingsThunks';
+import { selectLastTap, tapAccepted } from './liveSlice';
 import type { AppThunk } from '../store';
 
 const REPEATED_TAP_WINDOW_MS = 400;
@@ -26,27 +23,6 @@ export function ignoreRepeatedTap(buttonId: string, thunk: AppThunk): AppThunk {
         if (!dispatch(isRepeatedTap(buttonId))) {
             dispatch(acceptTap(buttonId));
             dispatch(thunk);
-        }
-    };
-}
-
-export function reportViolation(violation: MatchRuleViolation): AppThunk {
-    return (dispatch) => {
-        dispatch(noticeChanged({ kind: 'refused', violation }));
-        dispatch(playHaptic('error'));
-    };
-}
-
-/** Dispatches thunk, and turns a MatchRuleError into a notice. */
-export function catchRuleError(thunk: AppThunk): AppThunk {
-    return (dispatch) => {
-        try {
-            dispatch(thunk);
-        } catch (error) {
-            if (!(error instanceof MatchRuleError)) {
-                throw error;
-            }
-            dispatch(reportViolation(error.violation));
         }
     };
 }

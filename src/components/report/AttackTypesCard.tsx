@@ -2,30 +2,13 @@ import { max } from 'd3-array';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isScoringEvent } from '@/domain/actionTypes';
-import { formatScore } from '@/domain/match/score';
 import type { MatchReport } from '@/domain/report/matchReport';
-import { describeKeyEvent, formatMatchMinute, getAttackTypeLabel } from '@/i18n/reportText/matchText';
+import { getAttackTypeLabel } from '@/i18n/reportText/matchText';
 
 import { DivergingBar, DivergingLegend } from './DivergingBar';
-import { TimelineCard } from './TimelineCard';
 import { useLocalizer } from './useLocalizer';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-
-export function KeyEventsCard({ report: { match, keyEvents } }: { report: MatchReport }): ReactElement {
-    const localizer = useLocalizer();
-    const { t } = localizer;
-    const rows = keyEvents.map((keyEvent) => ({
-        ...describeKeyEvent(localizer, match, keyEvent),
-        event: keyEvent.event,
-        time: formatMatchMinute(keyEvent.minute),
-        score: isScoringEvent(keyEvent.event) ? formatScore(keyEvent.score) : undefined,
-    }));
-    return (
-        <TimelineCard title={t('report.keyEvents.title')} match={match} rows={rows} emptyMessage={t('report.keyEvents.empty')} />
-    );
-}
 
 /** Renders nothing when no goal has an attack type. */
 export function AttackTypesCard({ report: { attackTypeScores } }: { report: MatchReport }): ReactElement | null {

@@ -11,7 +11,7 @@ import { AppText } from '../common/AppText';
 
 const MAX_LARGE_NAME_LENGTH = 20;
 
-interface ScoreLineProps {
+interface ScoreHeadlineProps {
     match: Match;
     squad: Squad;
     /** An empty string shows nothing. */
@@ -20,7 +20,7 @@ interface ScoreLineProps {
 }
 
 /** Both names and the score, for a navy background. */
-export function ScoreLine({ match, squad, caption, maxCaptionLineCount = 2 }: ScoreLineProps): ReactElement {
+export function ScoreHeadline({ match, squad, caption, maxCaptionLineCount = 2 }: ScoreHeadlineProps): ReactElement {
     const { getTeamName } = useFormatters();
     return (
         <View>

@@ -10,10 +10,10 @@ import { spacing } from '@/styles/dimensions';
 
 import { FoulDots } from './FoulDots';
 import { AppText } from '../../common/AppText';
-import { useLiveLayout } from '../liveLayout';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
+import { useLiveLayout } from '../useLiveLayout';
 
-export function ScoreLine(): ReactElement {
+export function LiveScoreLine(): ReactElement {
     const { getTeamName } = useFormatters();
     const { mode } = useLiveMatch();
     const { isTablet } = useLiveLayout();
