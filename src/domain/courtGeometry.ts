@@ -2,8 +2,8 @@ import type { CourtLocation } from './match/location';
 import { HEATMAP_COLUMN_COUNT, HEATMAP_ROW_COUNT } from './stats/heatmap';
 
 /** Every length in this module is in metres, with the origin at the top-left corner of the playing area. */
-export const COURT_LENGTH = 40;
-export const COURT_WIDTH = 20;
+const COURT_LENGTH = 40;
+const COURT_WIDTH = 20;
 export const COURT_MARGIN = 1;
 
 const CENTER_X = COURT_LENGTH / 2;
@@ -17,7 +17,7 @@ const POST_TOP_Y = CENTER_Y - AREA_LINE_LENGTH / 2;
 const POST_BOTTOM_Y = CENTER_Y + AREA_LINE_LENGTH / 2;
 const HEATMAP_CELL_GAP = 0.24;
 
-export interface Rectangle {
+interface Rectangle {
     x: number;
     y: number;
     width: number;

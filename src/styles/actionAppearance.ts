@@ -6,7 +6,7 @@ import { actionColors } from './colors';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
-export interface ActionAppearance {
+interface ActionAppearance {
     icon: IconName;
     fill: string;
     tint: string;

@@ -6,7 +6,7 @@ import { DEFAULT_SETTINGS } from '@/domain/schemas/settings';
 import { createAthlete, createCustomActionType, createDraft, createTeam, getPlayerId } from './factories';
 import { buildMatch } from './matchBuilder';
 
-export const EXPORTED_AT = '2026-10-03T12:00:00.000Z';
+const EXPORTED_AT = '2026-10-03T12:00:00.000Z';
 
 /** A team with a finished match (matches[0]) and a draft, and an athlete with a match at the interval. */
 export function createSmallBackup() {

@@ -15,7 +15,7 @@ const VARIANT_COLORS = {
     text: { fill: null, text: 'primary' },
 } satisfies Record<string, { fill: ColorRole | null; text: ColorRole }>;
 
-export interface AppButtonProps {
+interface AppButtonProps {
     label: string;
     variant?: keyof typeof VARIANT_COLORS;
     icon?: IconName;

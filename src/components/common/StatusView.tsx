@@ -48,13 +48,13 @@ export function ErrorView({ title, message, onRetry, children }: ErrorViewProps)
     );
 }
 
-export function LoadingView({ message }: { message?: string }): ReactElement {
+export function LoadingView(): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     return (
         <View style={styles.container}>
             <ActivityIndicator size="large" color={colors.primary} accessibilityLabel={t('common.loading')} />
-            <AppText tone="muted">{message ?? t('common.loading')}</AppText>
+            <AppText tone="muted">{t('common.loading')}</AppText>
         </View>
     );
 }

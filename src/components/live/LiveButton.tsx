@@ -6,14 +6,14 @@ import type { ColorRole } from '@/styles/colors';
 import { spacing } from '@/styles/dimensions';
 import { useAppTheme } from '@/styles/theme';
 
-import { useLiveLayout } from './useLiveLayout';
 import { LiveTouchable, type LiveTouchableProps } from './LiveTouchable';
+import { useLiveLayout } from './useLiveLayout';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
 const NARROW_LAYOUT_WIDTH = 720;
 
-export interface LiveButtonProps extends Omit<LiveTouchableProps, 'children'> {
+interface LiveButtonProps extends Omit<LiveTouchableProps, 'children'> {
     label: string;
     icon?: IconName;
     /** "cell" fills a CellGrid cell with the icon above the label; "inline" fits its content; "icon" hides the label. */

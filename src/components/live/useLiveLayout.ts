@@ -23,7 +23,7 @@ const TABLET_SIZES = {
     kpiRowHeight: 96,
 };
 
-export interface LiveLayout {
+interface LiveLayout {
     isPortrait: boolean;
     isTablet: boolean;
     padding: EdgeInsets;
@@ -36,7 +36,7 @@ export interface LiveLayout {
 }
 
 /** Gives the court all the space that the fixed-size controls leave. */
-export function computeLiveLayout(window: { width: number; height: number }, insets: EdgeInsets): LiveLayout {
+function computeLiveLayout(window: { width: number; height: number }, insets: EdgeInsets): LiveLayout {
     const isPortrait = window.height > window.width;
     const isTablet = Math.min(window.width, window.height) >= TABLET_MIN_SIZE;
     const sizes = isTablet ? TABLET_SIZES : PHONE_SIZES;

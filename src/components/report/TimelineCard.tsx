@@ -8,12 +8,12 @@ import { useLocalizer } from './useLocalizer';
 import { ActionIcon } from '../common/ActionIcon';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
 import { Caption } from '../common/Caption';
+import { Card } from '../common/Card';
 
 const COLLAPSED_ROW_COUNT = 12;
 
-export interface TimelineRow {
+interface TimelineRow {
     event: MatchEvent;
     time: string;
     title: string;

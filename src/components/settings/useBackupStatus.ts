@@ -4,7 +4,7 @@ import { BackupError, type BackupErrorCode } from '@/domain/backup/backupError';
 
 export type BackupStep = 'exporting' | 'sharing' | 'picking' | 'checking' | 'restoring';
 
-export type BackupStatus =
+type BackupStatus =
     | { type: 'idle' }
     /** fraction is null while the step has reported no progress. */
     | { type: 'running'; step: BackupStep; fraction: number | null }

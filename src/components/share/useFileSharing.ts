@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
 
-export type ReportFileType = 'png' | 'pdf';
+type ReportFileType = 'png' | 'pdf';
 
 interface FileSharing {
     /** The type being created or shown in the share sheet. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { NumberRange } from '../schemas/fields';
 
 /** A translation key and its interpolation values. zod carries it as JSON in the message of an issue. */
-export interface FieldMessage {
+interface FieldMessage {
     key: string;
     values: Record<string, string | number>;
 }
@@ -17,7 +17,7 @@ export function decodeFieldMessage(message: string): FieldMessage {
 }
 
 /** Composes accents, collapses runs of white space and trims. */
-export function normalizeText(text: string): string {
+function normalizeText(text: string): string {
     return text
         .normalize('NFC')
         .replace(/[\s\u200B]+/g, ' ')

@@ -7,7 +7,7 @@ import type { LineupChange, MatchDocument, MatchEvent } from '../schemas/match';
 export type MatchEntry = MatchEvent | LineupChange;
 export type MatchTime = Pick<MatchEntry, 'period' | 'clockMs'>;
 export type EntryPosition = Pick<MatchEntry, 'period' | 'clockMs' | 'sequenceNumber'>;
-export type EntryHeader = EntryPosition & Pick<MatchEntry, 'id' | 'matchId' | 'createdAt'>;
+type EntryHeader = EntryPosition & Pick<MatchEntry, 'id' | 'matchId' | 'createdAt'>;
 
 export function isLineupChange(entry: MatchEntry): entry is LineupChange {
     return 'incomingPlayerIds' in entry;
@@ -48,10 +48,6 @@ export function getEvent(document: MatchDocument, eventId: string): MatchEvent {
         throw new Error(`Unknown eventId ${eventId} in match ${document.match.id}`);
     }
     return event;
-}
-
-export function findEntry(document: MatchDocument, entryId: string): MatchEntry | undefined {
-    return findEvent(document, entryId) ?? document.lineupChanges.find((change) => change.id === entryId);
 }
 
 /** The header takes document.nextSequenceNumber, which commitEntries advances once per operation. */

@@ -23,7 +23,7 @@ export function orientLocation({ x, y }: CourtLocation, direction: AttackDirecti
         : { x: roundCoordinate(1 - x), y: roundCoordinate(1 - y) };
 }
 
-export function getOppositeDirection(direction: AttackDirection): AttackDirection {
+function getOppositeDirection(direction: AttackDirection): AttackDirection {
     return direction === 'right' ? 'left' : 'right';
 }
 

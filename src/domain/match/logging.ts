@@ -18,7 +18,7 @@ const SAME_GOAL_WINDOW_MS = 10 * SECOND_MS;
 /** playerId is null for a team goal and for a conceded goal. */
 export type ActionInput = Pick<MatchEvent, 'actionTypeId' | 'playerId'>;
 
-export interface LoggedAction {
+interface LoggedAction {
     document: MatchDocument;
     /** The event that location, outcome, assister and attack type amend. */
     event: MatchEvent;

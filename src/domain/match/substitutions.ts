@@ -16,7 +16,7 @@ export type Substitution = Pick<LineupChange, 'incomingPlayerIds' | 'outgoingPla
 export type SubstitutionSelection = Pick<LineupChange, 'incomingPlayerIds' | 'outgoingPlayerIds'>;
 
 /** Sorted ids of four outfield players. */
-export type OutfieldLineup = string[];
+type OutfieldLineup = string[];
 
 /** Adds the change without committing, so the caller can add an event under the same sequence number. */
 export function insertLineupChange(

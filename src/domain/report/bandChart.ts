@@ -8,7 +8,7 @@ interface Bar {
     height: number;
 }
 
-export interface BandColumn {
+interface BandColumn {
     band: TimeBand;
     /** The relative width, so that columns line up with a linear time axis. */
     weight: number;
@@ -19,7 +19,7 @@ export interface BandColumn {
     negative: Bar;
 }
 
-export interface BandChart {
+interface BandChart {
     columns: BandColumn[];
     /** The height of the tallest upward bar. */
     positiveHeight: number;

@@ -11,7 +11,7 @@ const COMPARISON_TOLERANCE = 1e-9;
 
 export type ImprovementGoalDetails = Pick<ImprovementGoal, 'playerId' | 'metric' | 'comparator' | 'target' | 'window'>;
 
-export interface RecentMean {
+interface RecentMean {
     /** The count of matches used, at most window. */
     matchCount: number;
     /** Null when no match has a defined value. */

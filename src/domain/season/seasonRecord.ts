@@ -1,7 +1,7 @@
 import { getMatchResult, type MatchResult, type Score } from '../match/score';
 
 /** The count of each result, and the goals for and against. */
-export type SeasonRecord = Record<MatchResult, number> & Score;
+type SeasonRecord = Record<MatchResult, number> & Score;
 
 export function computeSeasonRecord(scores: readonly Score[]): SeasonRecord {
     const record = { win: 0, draw: 0, loss: 0, scoreFor: 0, scoreAgainst: 0 };

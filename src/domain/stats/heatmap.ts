@@ -9,7 +9,7 @@ export const HEATMAP_ROW_COUNT = 4;
 export const MIN_EFFECTIVENESS_EVENT_COUNT = 3;
 
 export const COURT_THIRDS = ['defensive', 'middle', 'attacking'] as const;
-export type CourtThird = (typeof COURT_THIRDS)[number];
+type CourtThird = (typeof COURT_THIRDS)[number];
 export type HeatmapView = 'all' | 'effective';
 
 interface HeatmapCell {
@@ -26,7 +26,7 @@ export interface Heatmap {
     unlocatedCount: number;
 }
 
-export interface ShadedCell extends HeatmapCell {
+interface ShadedCell extends HeatmapCell {
     /** From 0 to 1: eventCount / maximum eventCount, or effectiveCount / eventCount in the effective view. */
     intensity: number;
 }

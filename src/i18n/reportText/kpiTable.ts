@@ -11,7 +11,7 @@ interface KpiTableRow {
     total: string;
 }
 
-export interface KpiTable {
+interface KpiTable {
     /** Empty when one period was played, since its column would repeat the total. */
     periodLabels: string[];
     groups: { title: string; rows: KpiTableRow[] }[];

@@ -8,7 +8,7 @@ import { dataCleared, squadDeleted } from '../actions';
 import { matchDeleted, matchDocumentUpdated } from '../matches/matchesSlice';
 
 /** A match whose clock was running when the app was killed. */
-export interface ClockInterruption {
+interface ClockInterruption {
     matchId: string;
     /** The time to offer adding to the clock, or null for no offer. */
     missedMs: number | null;

@@ -17,7 +17,7 @@ export type LivePanel =
 export type LiveNotice =
     { kind: 'undone'; entry: MatchEntry } | { kind: 'flipped' } | { kind: 'refused'; violation: MatchRuleViolation };
 
-export interface AcceptedTap {
+interface AcceptedTap {
     buttonId: string;
     timestampMs: number;
 }

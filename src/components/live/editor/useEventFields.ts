@@ -27,7 +27,7 @@ export interface EventField<Value> extends ChoiceProps<Value> {
 }
 
 /** A field is null when the drafted action does not have it. */
-export interface EventFields {
+interface EventFields {
     player: EventField<string | null> | null;
     action: EventField<string> | null;
     outcome: EventField<Outcome> | null;
