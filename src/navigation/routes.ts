@@ -5,7 +5,7 @@ import type { Match } from '@/domain/schemas/match';
 
 export type SquadTab = 'players' | 'matches' | 'season';
 
-/** Each route that is opened from more than one feature, as a path or a function of its parameters. */
+/** Each route, as a path or a function of its parameters. */
 export const routes = {
     home: '/',
     settings: '/settings',
@@ -30,7 +30,9 @@ export const routes = {
     live: (matchId: string): string => `/match/${matchId}/live`,
     periodSummary: (matchId: string): string => `/match/${matchId}/summary`,
     report: (matchId: string): string => `/match/${matchId}/report`,
+    shareMatch: (matchId: string): string => `/match/${matchId}/share`,
     contribution: (matchId: string, playerId: string): string => `/match/${matchId}/player/${playerId}`,
+    shareFeedback: (matchId: string, playerId: string): string => `/match/${matchId}/player/${playerId}/share`,
 };
 
 const MATCH_ROUTES_BY_STATUS: Record<Match['status'], (matchId: string) => string> = {

@@ -9,6 +9,8 @@ import { radius } from '@/styles/dimensions';
 
 /** Clears a screen's footer or floating action. */
 const BOTTOM_OFFSET = 76;
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
 
 /** A new key restarts the display time. */
 export type KeyedSnackbarRequest = SnackbarRequest & { key: number };
@@ -34,7 +36,7 @@ export function SnackbarHost({ request, isAtTop, onDismiss }: SnackbarHostProps)
                     <Snackbar
                         key={request.key}
                         visible
-                        duration={request.action ? 8000 : 4000}
+                        duration={request.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
                         action={request.action}
                         onDismiss={onDismiss}
                         style={styles.snackbar}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteEntry } from '@/domain/match/corrections';
 import { isLineupChange } from '@/domain/match/entries';
+import { isAthleteOnCourt } from '@/domain/match/lineup';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { changeEntries, logSubstitution, pressOnCourtSwitch } from '@/state/live/entryThunks';
@@ -13,9 +14,9 @@ import { LiveMatchProvider, useLiveMatch, useLiveSelector } from './LiveMatchCon
 import { SubstitutionPicker } from './SubstitutionPicker';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
+import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
 import { SegmentedControl } from '../common/SegmentedControl';
-import { Caption } from '../common/Caption';
 
 /** Changes the lineup at the interval. The changes apply from 0:00 of the next period. */
 export function IntervalLineupCard({ matchId }: { matchId: string }): ReactElement {
@@ -66,7 +67,7 @@ function AthleteLineup(): ReactElement {
     const dispatch = useAppDispatch();
     const { matchId, participants } = useLiveMatch();
     const lineup = useLiveSelector(selectLineup);
-    const isOnCourt = !lineup.slots.includes(null);
+    const isOnCourt = isAthleteOnCourt(lineup);
     if (lineup.sentOffPlayerIds.length > 0) {
         return <AppText tone="muted">{t('live.violations.playerSentOff', { name: participants[0].shortName })}</AppText>;
     }

@@ -10,18 +10,28 @@ import { liveTheme } from '@/styles/theme';
 
 import { LiveBoard } from './board/LiveBoard';
 import { CoveredView } from './CoveredView';
-import { LIVE_GAP, useLiveLayout } from './useLiveLayout';
 import { LiveMatchProvider } from './LiveMatchContext';
 import { PanelContent } from './panels/PanelContent';
 import { Scoreboard } from './scoreboard/Scoreboard';
 import { useLiveDevice } from './useLiveDevice';
+import { LIVE_GAP, useLiveLayout } from './useLiveLayout';
+
+function useEntryFlowResetOnBlur(): void {
+    const dispatch = useAppDispatch();
+    useFocusEffect(
+        useCallback(() => {
+            return () => {
+                dispatch(entryFlowReset({}));
+            };
+        }, [dispatch])
+    );
+}
 
 /** Memoized on matchId: each part subscribes to the state that it shows. */
 export const LiveScreen = memo(function LiveScreen({ matchId }: { matchId: string }): ReactElement {
-    const dispatch = useAppDispatch();
     const { top, right, bottom, left } = useLiveLayout().padding;
     useLiveDevice();
-    useFocusEffect(useCallback(() => () => void dispatch(entryFlowReset({})), [dispatch]));
+    useEntryFlowResetOnBlur();
 
     return (
         <ThemeProvider theme={liveTheme}>

@@ -21,7 +21,7 @@ export function ContributionScreen({ report, player }: PlayerReportProps): React
         icon: 'share-variant-outline',
         label: localizer.t('share.cardTitle'),
         testID: 'share-feedback-card',
-        onPress: () => router.navigate(`${routes.contribution(match.id, player.participant.id)}/share`),
+        onPress: () => router.navigate(routes.shareFeedback(match.id, player.participant.id)),
     };
     return (
         <Screen

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useTabParam } from '@/hooks/useTabParam';
 import { formatMatchDetails } from '@/i18n/reportText/matchText';
+import { routes } from '@/navigation/routes';
 
 import { ContributionCard } from './ContributionCards';
 import { HeatmapTab, type HeatmapSelection } from './HeatmapTab';
@@ -33,7 +34,7 @@ export function MatchReportScreen({ report, squad }: LoadedReport): ReactElement
     const shareAction = {
         icon: 'share-variant-outline',
         label: t('share.matchTitle'),
-        onPress: () => router.navigate(`/match/${match.id}/share`),
+        onPress: () => router.navigate(routes.shareMatch(match.id)),
     } as const;
     const header = (
         <ReportHeader

@@ -28,6 +28,11 @@ export function getOutfieldPlayerIds(lineup: Lineup): string[] {
     return getCourtPlayerIds(lineup).filter((playerId) => playerId !== lineup.goalkeeperId);
 }
 
+/** Single mode: the lineup has one slot, which only the athlete can fill. */
+export function isAthleteOnCourt(lineup: Lineup): boolean {
+    return !lineup.slots.includes(null);
+}
+
 export function canComeOn(lineup: Lineup, playerId: string): boolean {
     return !lineup.slots.includes(playerId) && !lineup.sentOffPlayerIds.includes(playerId);
 }

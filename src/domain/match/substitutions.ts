@@ -5,6 +5,7 @@ import {
     getCurrentLineup,
     getLastLineup,
     getOutfieldPlayerIds,
+    isAthleteOnCourt,
     type Lineup,
     type LineupSegment,
     OUTFIELD_PLAYER_COUNT,
@@ -48,7 +49,7 @@ export function createAthleteSubstitution({ appearances: [athlete] }: MatchDocum
 }
 
 export function toggleAthleteOnCourt(document: MatchDocument, context: OperationContext): MatchDocument {
-    const isOnBench = getCurrentLineup(document).slots.includes(null);
+    const isOnBench = !isAthleteOnCourt(getCurrentLineup(document));
     return substitutePlayers(document, createAthleteSubstitution(document, isOnBench), context);
 }
 

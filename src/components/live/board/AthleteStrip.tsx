@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { isAthleteOnCourt } from '@/domain/match/lineup';
 import { getShirtLabel } from '@/domain/match/participants';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch } from '@/hooks/useStore';
 import { joinDetails } from '@/i18n/formatters';
 import { pressOnCourtSwitch } from '@/state/live/entryThunks';
@@ -12,11 +14,10 @@ import { radius, spacing } from '@/styles/dimensions';
 
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
-import { useLiveLayout } from '../useLiveLayout';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 import { LiveTouchable } from '../LiveTouchable';
 import { RunningTime } from '../RunningTime';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useLiveLayout } from '../useLiveLayout';
 
 const OUTFIELD_LINES = [['goals', 'assists'], ['shots'], ['recoveries', 'losses']] as const;
 const GOALKEEPER_LINES = [['saves'], ['recoveries', 'losses']] as const;
@@ -67,7 +68,7 @@ function OnCourtSwitch(): ReactElement {
     const dispatch = useAppDispatch();
     const { isTablet, sizes } = useLiveLayout();
     const { matchId, participants } = useLiveMatch();
-    const isOnCourt = useLiveSelector((state) => !selectLineup(state, matchId).slots.includes(null));
+    const isOnCourt = useLiveSelector((state) => isAthleteOnCourt(selectLineup(state, matchId)));
     const isSentOff = useLiveSelector((state) => selectLineup(state, matchId).sentOffPlayerIds.length > 0);
     const offCourtStatus = isSentOff ? 'sentOff' : 'bench';
     const status = isOnCourt ? 'onCourt' : offCourtStatus;

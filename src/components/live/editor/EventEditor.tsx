@@ -8,6 +8,7 @@ import { isPlayerButton } from '@/domain/match/entryFlow';
 import { type EventDraft, resolveEventDraft } from '@/domain/match/eventDraft';
 import { useAppDispatch } from '@/hooks/useStore';
 import { noticeChanged } from '@/state/live/liveSlice';
+import { reportViolation } from '@/state/live/violationThunks';
 import { selectLoadedMatchDocument } from '@/state/matches/matchSelectors';
 import { spacing } from '@/styles/dimensions';
 
@@ -19,10 +20,9 @@ import { TimeField } from './TimeField';
 import { type EventField, useEventFields } from './useEventFields';
 import { AppText } from '../../common/AppText';
 import { LiveButton } from '../LiveButton';
-import { LIVE_GAP, useLiveLayout } from '../useLiveLayout';
 import { useLiveSelector } from '../LiveMatchContext';
 import { Panel, PanelBody, PanelFooter, PanelHeading } from '../panels/Panel';
-import { reportViolation } from '@/state/live/violationThunks';
+import { LIVE_GAP, useLiveLayout } from '../useLiveLayout';
 
 /** The editor's court relative to the board's, leaving room for the time row and the footer under it. */
 const COURT_SCALE = 0.8;
@@ -52,7 +52,11 @@ export function EventEditor({ initialDraft, sequenceNumber, onSave, onDelete }: 
 
     function saveDraft(): void {
         const details = resolveEventDraft(document, draft);
-        return details ? onSave(details) : dispatch(reportViolation({ code: 'playerRequired' }));
+        if (details) {
+            onSave(details);
+        } else {
+            dispatch(reportViolation({ code: 'playerRequired' }));
+        }
     }
 
     function collapseField(): void {

@@ -11,9 +11,9 @@ import { liveColors } from '@/styles/colors';
 
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
-import { useLiveLayout } from '../useLiveLayout';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 import { RunningTime } from '../RunningTime';
+import { useLiveLayout } from '../useLiveLayout';
 
 const TIME_COLUMN = { id: 'time', icon: 'timer-outline' } as const;
 const COLUMNS = [
@@ -75,11 +75,12 @@ export function PlayerStatsTable({ scope }: { scope: StatsScope }): ReactElement
                             const value = metricIds
                                 .map((metricId) => formatMetric(metricId, stats.players[participant.id]))
                                 .join('/');
+                            const hasNonZeroDigit = /[1-9]/.test(value);
                             return (
                                 <AppText
                                     key={id}
                                     variant={variant}
-                                    tone={/[1-9]/.test(value) ? 'text' : 'muted'}
+                                    tone={hasNonZeroDigit ? 'text' : 'muted'}
                                     accessibilityLabel={`${getMetricLabel(id)} ${value}`}
                                     style={styles.cell}
                                 >
