@@ -51,7 +51,7 @@ export async function printPdf(html: string): Promise<string> {
 }
 
 export async function captureView(view: View): Promise<string> {
-    const location = await captureRef(view, { format: 'png', result: 'tmpfile' });
+    const pathOrUri = await captureRef(view, { format: 'png', result: 'tmpfile' });
     // iOS returns a path and Android a URI.
-    return location.startsWith('/') ? `file://${location}` : location;
+    return pathOrUri.startsWith('/') ? `file://${pathOrUri}` : pathOrUri;
 }

@@ -37,18 +37,20 @@ export function FormationCourt({ starters, goalkeeperId, onPickGoalkeeper }: For
 
     const markers = locations.map((location, index) => {
         const player = playersByLocation.at(index);
-        const isGoal = index === 0;
+        const isGoalkeeper = index === 0;
         return (
             <CourtAnchor key={index} location={location} size={68}>
                 {player ? (
                     <Touchable
                         role="radio"
-                        aria-checked={isGoal}
+                        aria-checked={isGoalkeeper}
                         aria-label={t('squad.lineup.inGoal', { name: player.name })}
                         style={styles.player}
                         onPress={() => onPickGoalkeeper(player.id)}
                     >
-                        <View style={[styles.marker, { backgroundColor: isGoal ? fixedColors.onHeader : fixedColors.accent }]}>
+                        <View
+                            style={[styles.marker, { backgroundColor: isGoalkeeper ? fixedColors.onHeader : fixedColors.accent }]}
+                        >
                             <AppText variant="numberSmall" tone="onAccent" maxFontScale={1}>
                                 {getShirtLabel(player)}
                             </AppText>
@@ -59,7 +61,7 @@ export function FormationCourt({ starters, goalkeeperId, onPickGoalkeeper }: For
                     </Touchable>
                 ) : (
                     <View style={[styles.marker, styles.emptyMarker]}>
-                        {isGoal && <Icon name="hand-back-right" size={16} tone="onColor" />}
+                        {isGoalkeeper && <Icon name="hand-back-right" size={16} tone="onColor" />}
                     </View>
                 )}
             </CourtAnchor>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Performance } from '@/domain/report/playerReport';
+import type { PerformanceReport } from '@/domain/report/playerReport';
 import { buildKpiTable } from '@/i18n/reportText/kpiTable';
 import { spacing } from '@/styles/dimensions';
 import { useAppTheme } from '@/styles/theme';
@@ -11,7 +11,7 @@ import { AppText, type AppTextProps } from '../common/AppText';
 import { Card } from '../common/Card';
 
 interface KpiTableCardProps {
-    performance: Performance;
+    performance: PerformanceReport;
     isPlayer: boolean;
     getTotalTestID?: (metricId: string) => string | undefined;
 }

@@ -28,10 +28,10 @@ interface LoaderProps<Loaded> {
 
 /** A MatchLoader that renders children with the report of the route's match. */
 export function ReportLoader({ statuses, children }: LoaderProps<LoadedReport>): ReactElement {
-    return <MatchLoader statuses={statuses}>{(loaded) => <ReportSelector {...loaded}>{children}</ReportSelector>}</MatchLoader>;
+    return <MatchLoader statuses={statuses}>{(loaded) => <ReportContent {...loaded}>{children}</ReportContent>}</MatchLoader>;
 }
 
-function ReportSelector({
+function ReportContent({
     document,
     squadDocument,
     children,

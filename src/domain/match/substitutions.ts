@@ -39,12 +39,12 @@ export function substitutePlayers(
     return commitEntries(insertLineupChange(document, substitution, time, context));
 }
 
-/** Single mode: the change that brings the athlete on (isComingOn) or takes them off. */
-export function createAthleteSubstitution({ appearances: [athlete] }: MatchDocument, isComingOn: boolean): Substitution {
+/** Single mode: the change that brings the athlete on (isIncoming) or takes them off. */
+export function createAthleteSubstitution({ appearances: [athlete] }: MatchDocument, isIncoming: boolean): Substitution {
     return {
-        incomingPlayerIds: isComingOn ? [athlete.playerId] : [],
-        outgoingPlayerIds: isComingOn ? [] : [athlete.playerId],
-        goalkeeperId: isComingOn && athlete.isGoalkeeper ? athlete.playerId : null,
+        incomingPlayerIds: isIncoming ? [athlete.playerId] : [],
+        outgoingPlayerIds: isIncoming ? [] : [athlete.playerId],
+        goalkeeperId: isIncoming && athlete.isGoalkeeper ? athlete.playerId : null,
     };
 }
 

@@ -1,6 +1,6 @@
 import { type AttackTypeScore, type KeyEvent, listAttackTypeScores, listKeyEvents, listScorers, type Scorer } from './keyEvents';
 import { listOutfieldLineupRecords, type OutfieldLineupRecord } from './outfieldLineups';
-import { buildPlayerReports, type Performance, type PlayerReport } from './playerReport';
+import { buildPlayerReports, type PerformanceReport, type PlayerReport } from './playerReport';
 import { listSummaryFacts, type SummaryFact } from './summaryFacts';
 import { buildTimeBands, listPeriodSpans, type TimeBand, type TimeSpan } from './timeBands';
 import { type ActionTypeEffect, isScoringEvent, isTeamGoal } from '../actionTypes';
@@ -18,9 +18,9 @@ const MAX_OUTFIELD_LINEUP_COUNT = 5;
 
 /**
  * Every number of one match, for the screens, the shared images and the PDF.
- * Its Performance fields describe the team, or the athlete in single mode.
+ * Its PerformanceReport fields describe the team, or the athlete in single mode.
  */
-export interface MatchReport extends Performance {
+export interface MatchReport extends PerformanceReport {
     match: Match;
     /** By shirt number. Includes those who stayed on the bench. */
     players: PlayerReport[];

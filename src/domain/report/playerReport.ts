@@ -11,7 +11,7 @@ import type { Metric } from '../stats/metrics';
 import type { StatTotals } from '../stats/totals';
 
 /** The numbers of the team or of one player. */
-export interface Performance {
+export interface PerformanceReport {
     totals: StatTotals;
     /** periodTotals[0] is period 1. */
     periodTotals: StatTotals[];
@@ -21,7 +21,7 @@ export interface Performance {
     heatmap: Heatmap;
 }
 
-export interface PlayerReport extends Performance {
+export interface PlayerReport extends PerformanceReport {
     participant: Participant;
     stints: TimeSpan[];
     /** True when more than half of the playing time was in goal. */
@@ -69,6 +69,6 @@ export function buildPlayerReports(source: PlayerReportSource): PlayerReport[] {
 }
 
 /** Returns the totals of period, or of the whole match when period is null. */
-export function getPeriodTotals({ totals, periodTotals }: Performance, period: number | null): StatTotals {
+export function getPeriodTotals({ totals, periodTotals }: PerformanceReport, period: number | null): StatTotals {
     return period === null ? totals : periodTotals[period - 1];
 }

@@ -1,7 +1,7 @@
 import { sort } from 'd3-array';
 
 import type { MatchReport } from './matchReport';
-import type { Performance, PlayerReport } from './playerReport';
+import type { PerformanceReport, PlayerReport } from './playerReport';
 import type { BuiltInMetricId } from '../stats/metrics';
 import { computeMetricOnBasis, type ValueBasis } from '../stats/valueBasis';
 
@@ -25,7 +25,7 @@ export function listHeadlineMetricIds({ athlete }: MatchReport): BuiltInMetricId
     return athlete?.isGoalkeeper ? listPlayerHeadlineMetricIds(athlete) : ['shots', 'shotAccuracy', 'conversion', 'ballBalance'];
 }
 
-export function listPlayerTableMetricIds({ metrics }: Performance): string[] {
+export function listPlayerTableMetricIds({ metrics }: PerformanceReport): string[] {
     return [...new Set([...ON_COURT_METRIC_IDS, ...metrics.map(({ id }) => id)])];
 }
 

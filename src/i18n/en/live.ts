@@ -73,7 +73,7 @@ export const live = {
         outgoing: 'Going off · time played',
         incoming: 'Coming on',
         pickMore: 'Pick {{count}} more',
-        recentFour: 'Bring on the recent four {{numbers}}',
+        recentOutfieldLineup: 'Bring on the recent four {{numbers}}',
         emptyBench: 'Nobody is on the bench.',
     },
     interval: { title: 'Lineup · {{period}}', hint: 'The top row starts. To change it, tap who goes off and who comes on.' },

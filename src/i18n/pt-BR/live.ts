@@ -79,7 +79,7 @@ export const live: Translation<typeof source> = {
         outgoing: 'Sai · tempo jogado',
         incoming: 'Entra',
         pickMore: 'Escolha mais {{count}}',
-        recentFour: 'Colocar o quarteto recente {{numbers}}',
+        recentOutfieldLineup: 'Colocar o quarteto recente {{numbers}}',
         emptyBench: 'Não há ninguém no banco.',
     },
     interval: { title: 'Escalação · {{period}}', hint: 'A linha de cima começa. Para mudar, toque em quem sai e em quem entra.' },

@@ -1,4 +1,4 @@
-import type { Performance } from '@/domain/report/playerReport';
+import type { PerformanceReport } from '@/domain/report/playerReport';
 import { ON_COURT_METRIC_IDS } from '@/domain/report/reportMetrics';
 
 import type { Localizer } from './localizer';
@@ -18,7 +18,7 @@ interface KpiTable {
 }
 
 /** Groups the metrics of performance by game phase. Those with no phase come last. */
-export function buildKpiTable(localizer: Localizer, performance: Performance, isPlayer: boolean): KpiTable {
+export function buildKpiTable(localizer: Localizer, performance: PerformanceReport, isPlayer: boolean): KpiTable {
     const { t, formatMetric, getMetricLabel, getPeriodOrdinal } = localizer;
     const periodTotals = performance.periodTotals.length > 1 ? performance.periodTotals : [];
     const metrics = performance.metrics.filter(({ id }) => isPlayer || !ON_COURT_METRIC_IDS.includes(id));

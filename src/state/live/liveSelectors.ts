@@ -63,8 +63,8 @@ export function selectLiveStats(state: RootState, matchId: string, scope: StatsS
 
 export function selectPlayingTimeMs(state: RootState, matchId: string, playerId: string, scope?: StatsScope): number {
     const isOnCourt = selectLineup(state, matchId).slots.includes(playerId);
-    const msSinceLastChange = selectClockMs(state, matchId) - selectMatch(state, matchId).clockMs;
-    return selectLiveStats(state, matchId, scope).players[playerId].playingTimeMs + (isOnCourt ? msSinceLastChange : 0);
+    const timeSinceLastChangeMs = selectClockMs(state, matchId) - selectMatch(state, matchId).clockMs;
+    return selectLiveStats(state, matchId, scope).players[playerId].playingTimeMs + (isOnCourt ? timeSinceLastChangeMs : 0);
 }
 
 /** Returns how long the player in the slot has been on court in this period without a break. */

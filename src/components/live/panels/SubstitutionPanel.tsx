@@ -14,9 +14,9 @@ import { panelOpened } from '@/state/live/liveSlice';
 
 import { Panel, PanelBody, PanelFooter } from './Panel';
 import { LiveButton } from '../LiveButton';
-import { LIVE_GAP, useLiveLayout } from '../useLiveLayout';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 import { SubstitutionPicker } from '../SubstitutionPicker';
+import { LIVE_GAP, useLiveLayout } from '../useLiveLayout';
 
 const MAX_RECENT_LINEUP_COUNT = 3;
 
@@ -72,7 +72,7 @@ function RecentOutfieldLineups({ onPick }: { onPick: (substitution: Substitution
                         layout="inline"
                         icon="history"
                         label={joinDetails(shirtLabels)}
-                        aria-label={t('live.substitution.recentFour', { numbers: shirtLabels.join(', ') })}
+                        aria-label={t('live.substitution.recentOutfieldLineup', { numbers: shirtLabels.join(', ') })}
                         hasOwnHaptic
                         onPress={() => onPick(createOutfieldSubstitution(getLastLineup(timeline), outfieldLineup))}
                     />
