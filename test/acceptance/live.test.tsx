@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { advanceTime, confirmDialog, enterText, pressButton, pressButtons } from '@test/support/interactions';
 import { listFeedRows, pressPlayer, renderLiveMatch, tapCourt } from '@test/support/liveScreen';
-import { advanceTime, confirmDialog, enterText, pressButton, pressButtons, renderApp, restartApp } from '@test/support/renderApp';
+import { renderApp, restartApp } from '@test/support/renderApp';
 
 async function logAssistedGoal() {
     await pressButton('Start the clock');

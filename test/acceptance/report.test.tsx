@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTeam } from '@test/support/factories';
+import { pressButton, pressControl } from '@test/support/interactions';
 import { buildMatch } from '@test/support/matchBuilder';
-import { pressButton, pressControl } from '@test/support/renderApp';
-import { renderMatchRoute } from '@test/support/reportScreens';
+import { renderMatchRoute } from '@test/support/renderApp';
 
 const team = createTeam();
 

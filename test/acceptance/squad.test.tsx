@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTeam, TEAM_ROSTER } from '@test/support/factories';
+import { enterText, pressButton, pressControl, pressRowCommand } from '@test/support/interactions';
 import { buildMatch } from '@test/support/matchBuilder';
-import { enterText, pressButton, pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp, renderSquadTab } from '@test/support/renderApp';
 import { buildBallBalanceSeason } from '@test/support/seasonBuilder';
-import { pressRowCommand, renderSquadTab } from '@test/support/squadScreens';
-import { readStoredSquads } from '@test/support/storedDocuments';
+import { readStoredSquads } from '@test/support/storedData';
 
 it('check 1: a fresh install shows the empty state with Team and Single athlete', async () => {
     await renderApp();

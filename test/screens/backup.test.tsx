@@ -7,8 +7,9 @@ import { router } from 'expo-router';
 import { DEFAULT_SETTINGS } from '@/domain/schemas/settings';
 import { createPickedFile } from '@test/support/backups';
 import { createTeam } from '@test/support/factories';
+import { advanceTime, confirmDialog, pressButton, pressTestId } from '@test/support/interactions';
 import { buildMatch } from '@test/support/matchBuilder';
-import { advanceTime, confirmDialog, pressButton, pressTestId, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 
 const backupBytes = new Uint8Array(readFileSync('test/fixtures/backup-v1.zip'));
 const team = createTeam();

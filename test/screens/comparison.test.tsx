@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { DEFAULT_SETTINGS } from '@/domain/schemas/settings';
 import { routes } from '@/navigation/routes';
 import { createCustomActionType, createTeam, getPlayerId, TEAM_ROSTER } from '@test/support/factories';
-import { pressButton, renderApp } from '@test/support/renderApp';
+import { pressButton, selectChoice } from '@test/support/interactions';
+import { renderApp, renderSquadTab } from '@test/support/renderApp';
 import { buildBallBalanceSeason, buildWeeklyMatch } from '@test/support/seasonBuilder';
-import { renderSquadTab, selectChoice } from '@test/support/squadScreens';
 
 const team = createTeam({}, TEAM_ROSTER.slice(0, 6));
 const dribble = createCustomActionType('Dribble');

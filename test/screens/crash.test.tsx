@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { MatchesTab } from '@/components/squad/MatchesTab';
 import { createTeam } from '@test/support/factories';
-import { pressButton, renderApp } from '@test/support/renderApp';
+import { pressButton } from '@test/support/interactions';
+import { renderApp } from '@test/support/renderApp';
 
 jest.mock('@/components/squad/MatchesTab', () => ({ MatchesTab: jest.fn() }));
 

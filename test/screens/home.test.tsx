@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTeam } from '@test/support/factories';
+import { pressButton } from '@test/support/interactions';
 import { buildMatch } from '@test/support/matchBuilder';
-import { pressButton, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { createSeededStorage } from '@test/support/seededStorage';
 
 describe('Home', () => {

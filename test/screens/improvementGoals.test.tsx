@@ -3,10 +3,19 @@ import { screen } from '@testing-library/react-native';
 import { DEFAULT_SETTINGS } from '@/domain/schemas/settings';
 import { routes } from '@/navigation/routes';
 import { createAthlete, createCustomActionType, createTeam, getPlayerId, TEAM_ROSTER } from '@test/support/factories';
-import { confirmDialog, enterText, pressButton, pressControl, pressTestId, renderApp } from '@test/support/renderApp';
+import {
+    confirmDialog,
+    doublePressButton,
+    enterText,
+    pressButton,
+    pressControl,
+    pressTestId,
+    queryFieldError,
+    selectChoice,
+} from '@test/support/interactions';
+import { renderApp, renderSquadTab } from '@test/support/renderApp';
 import { addDefaultImprovementGoal, buildBallBalanceSeason, buildWeeklyMatch } from '@test/support/seasonBuilder';
-import { doublePressButton, queryFieldError, renderSquadTab, selectChoice } from '@test/support/squadScreens';
-import { readStoredSquads } from '@test/support/storedDocuments';
+import { readStoredSquads } from '@test/support/storedData';
 
 const team = createTeam({}, TEAM_ROSTER.slice(0, 6));
 

@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { MatchDocument } from '@/domain/schemas/match';
 import { createAthlete, createDraft, createTeam, TEAM_ROSTER } from '@test/support/factories';
+import { doublePressButton, enterText, pressButton, pressControl, pressTestId, queryFieldError } from '@test/support/interactions';
 import { buildMatch } from '@test/support/matchBuilder';
-import { enterText, pressButton, pressControl, pressTestId } from '@test/support/renderApp';
-import { doublePressButton, queryFieldError, renderSquadTab } from '@test/support/squadScreens';
-import { readStoredMatches } from '@test/support/storedDocuments';
+import { renderSquadTab } from '@test/support/renderApp';
+import { readStoredMatches } from '@test/support/storedData';
 
 const team = createTeam({}, TEAM_ROSTER.slice(0, 7));
 

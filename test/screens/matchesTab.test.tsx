@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { addSeason } from '@/domain/season/seasons';
 import { createContext, createDraft, createTeam } from '@test/support/factories';
-import { confirmDialog, enterText, pressButton, pressControl } from '@test/support/renderApp';
+import { confirmDialog, enterText, pressButton, pressControl, pressRowCommand } from '@test/support/interactions';
+import { renderSquadTab } from '@test/support/renderApp';
 import { buildWeeklyMatch } from '@test/support/seasonBuilder';
-import { pressRowCommand, renderSquadTab } from '@test/support/squadScreens';
-import { readStoredMatches } from '@test/support/storedDocuments';
+import { readStoredMatches } from '@test/support/storedData';
 
 const team = createTeam();
 const wonMatch = buildWeeklyMatch(team, 1).logActions(3, 'goal', 7).logAction('goal_conceded').finishMatch().document;

@@ -2,9 +2,9 @@ import { screen, within } from '@testing-library/react-native';
 
 import { routes } from '@/navigation/routes';
 import { createTeam, getPlayerId, TEAM_ROSTER } from '@test/support/factories';
-import { confirmDialog, enterText, pressButton, pressElement, renderApp } from '@test/support/renderApp';
+import { confirmDialog, enterText, pressButton, pressElement } from '@test/support/interactions';
+import { renderApp, renderSquadTab } from '@test/support/renderApp';
 import { addDefaultImprovementGoal, buildWeeklyMatch } from '@test/support/seasonBuilder';
-import { renderSquadTab } from '@test/support/squadScreens';
 
 const team = addDefaultImprovementGoal(addDefaultImprovementGoal(createTeam({}, TEAM_ROSTER.slice(0, 7))), {
     playerId: getPlayerId(7),

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_SETTINGS } from '@/domain/schemas/settings';
 import { createAthlete, createCustomActionType, createTeam } from '@test/support/factories';
+import { confirmDialog, pressButton, pressControl } from '@test/support/interactions';
 import { buildMatch } from '@test/support/matchBuilder';
-import { confirmDialog, pressButton, pressControl } from '@test/support/renderApp';
-import { renderMatchRoute } from '@test/support/reportScreens';
+import { renderMatchRoute } from '@test/support/renderApp';
 
 const team = createTeam();
 

@@ -3,10 +3,18 @@ import { screen } from '@testing-library/react-native';
 import { updatePlayer } from '@/domain/squad/roster';
 import { createAthlete, createDraft, createTeam, getPlayerId, TEAM_ROSTER } from '@test/support/factories';
 import type { FakeStorage } from '@test/support/fakeStorage';
+import {
+    confirmDialog,
+    doublePressButton,
+    enterText,
+    pressButton,
+    pressControl,
+    pressRowCommand,
+    queryFieldError,
+} from '@test/support/interactions';
 import { buildMatch } from '@test/support/matchBuilder';
-import { confirmDialog, enterText, pressButton, pressControl } from '@test/support/renderApp';
-import { doublePressButton, pressRowCommand, queryFieldError, renderSquadTab } from '@test/support/squadScreens';
-import { readStoredMatches, readStoredSquads } from '@test/support/storedDocuments';
+import { renderSquadTab } from '@test/support/renderApp';
+import { readStoredMatches, readStoredSquads } from '@test/support/storedData';
 
 const team = createTeam({}, TEAM_ROSTER.slice(0, 6));
 const teamWithArchivedPlayer = updatePlayer(team, getPlayerId(7), { archived: true });

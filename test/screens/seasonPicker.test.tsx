@@ -2,10 +2,18 @@ import { screen } from '@testing-library/react-native';
 
 import { addSeason } from '@/domain/season/seasons';
 import { createAthlete, createContext } from '@test/support/factories';
-import { confirmDialog, enterText, pressButton, pressControl } from '@test/support/renderApp';
+import {
+    confirmDialog,
+    doublePressButton,
+    enterText,
+    pressButton,
+    pressControl,
+    queryFieldError,
+    selectChoice,
+} from '@test/support/interactions';
+import { renderSquadTab } from '@test/support/renderApp';
 import { buildBallBalanceSeason } from '@test/support/seasonBuilder';
-import { doublePressButton, queryFieldError, renderSquadTab, selectChoice } from '@test/support/squadScreens';
-import { readStoredMatches, readStoredSquads } from '@test/support/storedDocuments';
+import { readStoredMatches, readStoredSquads } from '@test/support/storedData';
 
 const oneSeasonSquad = createAthlete();
 const pastMatches = buildBallBalanceSeason(oneSeasonSquad, [4]);

@@ -6,10 +6,10 @@ import { DEFAULT_SETTINGS } from '@/domain/schemas/settings';
 import { updatePlayer } from '@/domain/squad/roster';
 import { routes } from '@/navigation/routes';
 import { createAthlete, createCustomActionType, createTeam, getPlayerId, TEAM_ROSTER } from '@test/support/factories';
-import { advanceTime, pressButton, pressTestId, renderApp } from '@test/support/renderApp';
+import { advanceTime, pressButton, pressTestId, selectChoice } from '@test/support/interactions';
+import { renderApp, renderSquadTab } from '@test/support/renderApp';
 import { addDefaultImprovementGoal, buildBallBalanceSeason, buildWeeklyMatch } from '@test/support/seasonBuilder';
 import { createSeededStorage } from '@test/support/seededStorage';
-import { renderSquadTab, selectChoice } from '@test/support/squadScreens';
 
 const team = createTeam({}, TEAM_ROSTER.slice(0, 6));
 const matches = buildBallBalanceSeason(team, [4, 'absent', -1]);

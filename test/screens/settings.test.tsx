@@ -4,7 +4,8 @@ import { range } from 'd3-array';
 import { DEFAULT_SETTINGS } from '@/domain/schemas/settings';
 import { darkColors } from '@/styles/colors';
 import { createCustomActionType } from '@test/support/factories';
-import { advanceTime, enterText, pressButton, pressControl, pressElement, renderApp, restartApp } from '@test/support/renderApp';
+import { advanceTime, enterText, pressButton, pressControl, pressElement } from '@test/support/interactions';
+import { renderApp, restartApp } from '@test/support/renderApp';
 import { createSeededStorage } from '@test/support/seededStorage';
 import { loadAppDataAfterKill } from '@test/support/storedData';
 

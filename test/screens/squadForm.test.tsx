@@ -2,10 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { routes } from '@/navigation/routes';
 import { createAthlete, createDraft, createTeam } from '@test/support/factories';
+import {
+    confirmDialog,
+    doublePressButton,
+    enterText,
+    pressButton,
+    pressControl,
+    queryFieldError,
+} from '@test/support/interactions';
 import { buildMatch } from '@test/support/matchBuilder';
-import { confirmDialog, enterText, pressButton, pressControl, renderApp } from '@test/support/renderApp';
-import { doublePressButton, queryFieldError, renderSquadTab } from '@test/support/squadScreens';
-import { readStoredMatches, readStoredSquads } from '@test/support/storedDocuments';
+import { renderApp, renderSquadTab } from '@test/support/renderApp';
+import { readStoredMatches, readStoredSquads } from '@test/support/storedData';
 
 async function openNewSquadForm(mode = 'Team') {
     const app = await renderApp();

@@ -9,7 +9,9 @@ import type { SquadDocument } from '@/domain/schemas/squad';
 
 import { createTeam } from './factories';
 import { buildMatch } from './matchBuilder';
-import { advanceTime, pressControl, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
+import { advanceTime, pressControl } from './interactions';
+import { readStoredMatches } from './storedData';
 
 interface LiveOptions {
     squad?: SquadDocument;
@@ -29,7 +31,7 @@ export async function renderLiveMatch(options: LiveOptions = {}) {
     } = options;
     Dimensions.set({ window: { ...windowSize, scale: 3, fontScale: 1 } });
     const app = await renderApp({ url: `/match/${document.match.id}/live`, squads: [squad], matches: [document], settings });
-    return { ...app, getStoredMatch: () => JSON.parse(app.storage.values.get(app.storage.findKey(`/${document.match.id}`))) };
+    return { ...app, getStoredMatch: () => readStoredMatches(app.storage)[0] };
 }
 
 export function pressPlayer(shirtNumber: number) {

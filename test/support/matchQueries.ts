@@ -1,3 +1,4 @@
+import type { ActionTypeEffect } from '@/domain/actionTypes';
 import { formatScore } from '@/domain/match/score';
 import type { MatchDocument } from '@/domain/schemas/match';
 import { computeMatchStats } from '@/domain/stats/matchStats';
@@ -13,10 +14,14 @@ export function listActionTypeIds({ events }: MatchDocument) {
     return events.map((event) => event.actionTypeId);
 }
 
-export function getPlayerMetric(document: MatchDocument, shirtNumber: number, metricId: string) {
-    return computeMetric(metricId, computeMatchStats(document, []).players[getPlayerId(shirtNumber)]);
+export function getPlayerTotals(document: MatchDocument, shirtNumber: number) {
+    return computeMatchStats(document, []).players[getPlayerId(shirtNumber)];
 }
 
-export function getTeamMetric(document: MatchDocument, metricId: string) {
-    return computeMetric(metricId, computeMatchStats(document, []).team);
+export function getPlayerMetric(document: MatchDocument, shirtNumber: number, metricId: string) {
+    return computeMetric(metricId, getPlayerTotals(document, shirtNumber));
+}
+
+export function getTeamMetric(document: MatchDocument, metricId: string, customActionTypes: ActionTypeEffect[] = []) {
+    return computeMetric(metricId, computeMatchStats(document, customActionTypes).team);
 }

@@ -1,11 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/app/AppProviders';
 import type { AppData } from '@/domain/schemas/appData';
+import type { MatchDocument } from '@/domain/schemas/match';
+import type { SquadDocument } from '@/domain/schemas/squad';
+import { routes, type SquadTab } from '@/navigation/routes';
 
 import { createFakeServices } from './fakeServices';
 import { FakeStorage } from './fakeStorage';
+import { advanceTime } from './interactions';
 import { createSeededStorage } from './seededStorage';
 
 interface RenderOptions extends Partial<AppData> {
@@ -13,11 +17,6 @@ interface RenderOptions extends Partial<AppData> {
     /** Used as it is, in place of settings, squads and matches. */
     storage?: FakeStorage;
     languageTags?: string[];
-}
-
-/** Runs the timers and promises that fall due within durationMs. */
-export async function advanceTime(durationMs: number) {
-    await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Launches the real routes and providers on fake services and fake timers. */
@@ -42,34 +41,16 @@ export function restartApp(storage: FakeStorage) {
     return renderApp({ storage: storageAtKill });
 }
 
-export async function pressElement(element) {
-    fireEvent.press(element);
-    await advanceTime(0);
+export function renderSquadTab(tab: SquadTab, squadDocument: SquadDocument, matches: MatchDocument[] = []) {
+    return renderApp({ url: routes.squad(squadDocument.squad.id, tab), squads: [squadDocument], matches });
 }
 
-export function pressControl(role: string, name: string | RegExp) {
-    return pressElement(screen.getByRole(role, { name }));
-}
-
-export function pressButton(name: string | RegExp) {
-    return pressControl('button', name);
-}
-
-export function pressTestId(testId: string) {
-    return pressElement(screen.getByTestId(testId));
-}
-
-export function confirmDialog() {
-    return pressTestId('dialog-confirm');
-}
-
-export async function enterText(label: string | RegExp, text: string) {
-    fireEvent.changeText(screen.getByLabelText(label), text);
-    await advanceTime(0);
-}
-
-export async function pressButtons(...names: (string | RegExp)[]) {
-    for (const name of names) {
-        await pressButton(name);
-    }
+/** Launches the app at /match/<id>/<path>, with document as the only match unless options says otherwise. */
+export function renderMatchRoute(
+    path: string,
+    squadDocument: SquadDocument,
+    { document }: { document: MatchDocument },
+    options: RenderOptions = {}
+) {
+    return renderApp({ url: `/match/${document.match.id}/${path}`, squads: [squadDocument], matches: [document], ...options });
 }

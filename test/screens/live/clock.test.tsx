@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTeam } from '@test/support/factories';
+import { advanceTime, pressButton, pressButtons, pressTestId } from '@test/support/interactions';
 import { listFeedRows, renderLiveMatch } from '@test/support/liveScreen';
 import { buildMatch } from '@test/support/matchBuilder';
-import { advanceTime, pressButton, pressButtons, pressTestId, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 
 const squad = createTeam();
 

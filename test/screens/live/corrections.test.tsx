@@ -2,9 +2,9 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { createTeam } from '@test/support/factories';
+import { pressButton, pressButtons, pressControl, pressElement, pressTestId } from '@test/support/interactions';
 import { listFeedRows, renderLiveMatch, tapCourt } from '@test/support/liveScreen';
 import { buildMatch } from '@test/support/matchBuilder';
-import { pressButton, pressButtons, pressControl, pressElement, pressTestId } from '@test/support/renderApp';
 
 const squad = createTeam();
 

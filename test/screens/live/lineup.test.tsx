@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTeam } from '@test/support/factories';
+import { advanceTime, confirmDialog, pressButton, pressButtons, pressControl } from '@test/support/interactions';
 import { listFeedRows, listStripNumbers, pickSubstitutionPlayers, pressPlayer, renderLiveMatch } from '@test/support/liveScreen';
 import { buildMatch } from '@test/support/matchBuilder';
-import { advanceTime, confirmDialog, pressButton, pressButtons, pressControl } from '@test/support/renderApp';
 
 const squad = createTeam();
 

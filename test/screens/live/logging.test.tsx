@@ -4,7 +4,8 @@ import { DEFAULT_SETTINGS } from '@/domain/schemas/settings';
 import { createAthlete, createCustomActionType, createTeam } from '@test/support/factories';
 import { listFeedRows, pressPlayer, renderLiveMatch, tapCourt } from '@test/support/liveScreen';
 import { buildMatch } from '@test/support/matchBuilder';
-import { advanceTime, pressButton, pressButtons, pressControl, pressTestId, restartApp } from '@test/support/renderApp';
+import { restartApp } from '@test/support/renderApp';
+import { advanceTime, pressButton, pressButtons, pressControl, pressTestId } from '@test/support/interactions';
 
 async function logPlayerAction(shirtNumber, buttonName) {
     await pressPlayer(shirtNumber);

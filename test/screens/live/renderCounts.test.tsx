@@ -4,9 +4,9 @@ import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
 import { CourtMarkings } from '@/components/court/CourtMarkings';
 import { createTeam } from '@test/support/factories';
+import { advanceTime, pressButton } from '@test/support/interactions';
 import { pressPlayer, renderLiveMatch, tapCourt } from '@test/support/liveScreen';
 import { buildMatch } from '@test/support/matchBuilder';
-import { advanceTime, pressButton } from '@test/support/renderApp';
 
 // Each mock renders the real component and records its calls.
 jest.mock('@/components/common/AppText', () => ({ AppText: jest.fn(jest.requireActual('@/components/common/AppText').AppText) }));

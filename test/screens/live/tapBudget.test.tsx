@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createAthlete, createTeam } from '@test/support/factories';
+import { pressButton, pressControl, pressTestId } from '@test/support/interactions';
 import {
     listFeedRows,
     listStripNumbers,
@@ -10,7 +11,6 @@ import {
     tapCourt,
 } from '@test/support/liveScreen';
 import { buildMatch } from '@test/support/matchBuilder';
-import { pressButton, pressControl, pressTestId } from '@test/support/renderApp';
 
 describe('team mode', () => {
     it('logs an action without a location in 2 taps', async () => {

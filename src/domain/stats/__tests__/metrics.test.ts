@@ -1,16 +1,9 @@
 import { createAthlete, createCustomActionType, createTeam, getPlayerId } from '@test/support/factories';
 import { buildMatch } from '@test/support/matchBuilder';
+import { getPlayerMetric, getPlayerTotals, getTeamMetric } from '@test/support/matchQueries';
 
 import { computeMatchStats } from '../matchStats';
-import { computeMetric, computeRate, listMetrics } from '../metrics';
-
-function computeTeamMetric(metricId: string, { document }, customActionTypes = []) {
-    return computeMetric(metricId, computeMatchStats(document, customActionTypes).team);
-}
-
-function computePlayerTotals(shirtNumber: number, { document }) {
-    return computeMatchStats(document, []).players[getPlayerId(shirtNumber)];
-}
+import { computeRate, listMetrics } from '../metrics';
 
 describe('shooting', () => {
     it.each([
@@ -23,21 +16,21 @@ describe('shooting', () => {
             .logActions(3, 'shot', 7, { outcome: 'on_target' })
             .logActions(5, 'shot', 9, { outcome: 'off_target' });
 
-        expect(computeTeamMetric(metricId, match)).toBe(expected);
+        expect(getTeamMetric(match.document, metricId)).toBe(expected);
     });
 
     it.each(['blocked', 'none'] as const)('counts outcome %s as a shot that is not on target', (outcome) => {
         const match = buildMatch().logAction('goal', 7).logAction('shot', 7, { outcome });
 
-        expect(computeTeamMetric('shotAccuracy', match)).toBe(0.5);
+        expect(getTeamMetric(match.document, 'shotAccuracy')).toBe(0.5);
     });
 
     it.each(['shotAccuracy', 'conversion'])('leaves %s undefined with no shots', (metricId) => {
-        expect(computeTeamMetric(metricId, buildMatch())).toBeNull();
+        expect(getTeamMetric(buildMatch().document, metricId)).toBeNull();
     });
 
     it.each(['goals', 'shots', 'effectiveActions'])('leaves a team goal out of %s', (metricId) => {
-        expect(computeTeamMetric(metricId, buildMatch().logAction('goal'))).toBe(0);
+        expect(getTeamMetric(buildMatch().logAction('goal').document, metricId)).toBe(0);
     });
 
     it('adds goals and assists for goal involvement', () => {
@@ -45,7 +38,7 @@ describe('shooting', () => {
             .logAction('goal', 7)
             .logAction('goal', 9, { assistPlayerId: getPlayerId(7) });
 
-        expect(computeMetric('goalInvolvement', computePlayerTotals(7, match))).toBe(2);
+        expect(getPlayerMetric(match.document, 7, 'goalInvolvement')).toBe(2);
     });
 });
 
@@ -63,7 +56,7 @@ describe('possession and fouls', () => {
             .logActions(2, 'foul_committed', 4)
             .logActions(4, 'foul_won', 9);
 
-        expect(computeTeamMetric(metricId, match)).toBe(expected);
+        expect(getTeamMetric(match.document, metricId)).toBe(expected);
     });
 });
 
@@ -75,7 +68,7 @@ describe('time', () => {
             match.setClock(`${startMinute + 2}:48`).substitutePlayers([11], [7]);
         }
 
-        expect(computeMetric('minutes', computePlayerTotals(11, match))).toBe(14);
+        expect(getPlayerMetric(match.document, 11, 'minutes')).toBe(14);
     });
 
     it('rates 5 team goals in 50 minutes at 4.0 per 40', () => {
@@ -93,11 +86,11 @@ describe('time', () => {
             .substitutePlayers([7], [])
             .finishMatch();
 
-        expect(computeRate('goals', computePlayerTotals(7, match))).toBeCloseTo(5.7, 1);
+        expect(computeRate('goals', getPlayerTotals(match.document, 7))).toBeCloseTo(5.7, 1);
     });
 
     it('leaves the rate of a player with no minutes undefined', () => {
-        expect(computeRate('goals', computePlayerTotals(11, buildMatch().finishMatch()))).toBeNull();
+        expect(computeRate('goals', getPlayerTotals(buildMatch().finishMatch().document, 11))).toBeNull();
     });
 });
 
@@ -109,13 +102,13 @@ describe('goals while on court', () => {
             .substitutePlayers([1], [12])
             .logActions(2, 'goal_conceded');
 
-        expect([1, 12, 7].map((shirtNumber) => computePlayerTotals(shirtNumber, match).goalsConceded)).toEqual([1, 2, 0]);
+        expect([1, 12, 7].map((shirtNumber) => getPlayerTotals(match.document, shirtNumber).goalsConceded)).toEqual([1, 2, 0]);
     });
 
     it('settles plus/minus at the time of a substitution by the order of logging', () => {
         const match = buildMatch().setClock('10:00').logAction('goal', 9).substitutePlayers([7], [11]).logAction('goal_conceded');
 
-        expect([7, 11].map((shirtNumber) => computeMetric('plusMinus', computePlayerTotals(shirtNumber, match)))).toEqual([1, -1]);
+        expect([7, 11].map((shirtNumber) => getPlayerMetric(match.document, shirtNumber, 'plusMinus'))).toEqual([1, -1]);
     });
 });
 
@@ -131,13 +124,13 @@ describe('registry', () => {
     });
 
     it('counts a custom action on its own', () => {
-        expect(computeTeamMetric('custom_Press', buildMatch().logActions(3, 'custom_Press', 7))).toBe(3);
+        expect(getTeamMetric(buildMatch().logActions(3, 'custom_Press', 7).document, 'custom_Press')).toBe(3);
     });
 
     it('counts only the custom actions marked effective as effective', () => {
         const actionTypes = [createCustomActionType('Pass', true), createCustomActionType('Press')];
         const match = buildMatch().logAction('custom_Pass', 7).logActions(2, 'custom_Press', 7);
 
-        expect(computeTeamMetric('effectiveActions', match, actionTypes)).toBe(1);
+        expect(getTeamMetric(match.document, 'effectiveActions', actionTypes)).toBe(1);
     });
 });

@@ -4,7 +4,7 @@ import { launchStore } from '@test/support/fakeServices';
 import { buildMatch } from '@test/support/matchBuilder';
 import { addDefaultImprovementGoal } from '@test/support/seasonBuilder';
 import { createSeededStorage } from '@test/support/seededStorage';
-import { readStoredMatches, readStoredSquads } from '@test/support/storedDocuments';
+import { readStoredMatches, readStoredSquads } from '@test/support/storedData';
 
 import { retrySave } from '../../storage/storageThunks';
 import { archivePlayer, deletePlayer } from '../rosterThunks';
