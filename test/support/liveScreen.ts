@@ -8,9 +8,9 @@ import type { Settings } from '@/domain/schemas/settings';
 import type { SquadDocument } from '@/domain/schemas/squad';
 
 import { createTeam } from './factories';
+import { advanceTime, pressButton, pressControl } from './interactions';
 import { buildMatch } from './matchBuilder';
 import { renderApp } from './renderApp';
-import { advanceTime, pressControl } from './interactions';
 import { readStoredMatches } from './storedData';
 
 interface LiveOptions {
@@ -72,4 +72,9 @@ export function listFeedRows() {
 
 export function listStripNumbers() {
     return screen.getAllByTestId(/^player-\d+$/).map((tile) => Number(tile.props.testID.replace('player-', '')));
+}
+
+export async function logPlayerAction(shirtNumber: number, buttonName: string) {
+    await pressPlayer(shirtNumber);
+    await pressButton(buttonName);
 }
