@@ -5,8 +5,8 @@ import { useAppTheme } from '@/styles/theme';
 
 import { Icon } from './Icon';
 
-export function ActionIcon({ actionTypeId, size }: { actionTypeId: string; size?: number }): ReactElement {
+export function ActionIcon({ actionTypeId }: { actionTypeId: string }): ReactElement {
     const { dark: isDark } = useAppTheme();
     const { icon, fill, tint } = getActionAppearance(actionTypeId);
-    return <Icon name={icon} size={size} color={isDark ? tint : fill} />;
+    return <Icon name={icon} color={isDark ? tint : fill} />;
 }

@@ -7,10 +7,10 @@ import { spacing } from '@/styles/dimensions';
 import { Card, type CardProps } from './Card';
 
 /** A Card whose children are rows, with a divider between them. */
-export function ListCard({ children, style, ...cardProps }: CardProps): ReactElement {
+export function ListCard({ children, ...cardProps }: Omit<CardProps, 'style'>): ReactElement {
     const rows = Children.toArray(children).filter(isValidElement);
     return (
-        <Card style={[styles.card, cardProps.title === undefined && styles.untitledCard, style]} {...cardProps}>
+        <Card style={[styles.card, cardProps.title === undefined && styles.untitledCard]} {...cardProps}>
             <View>
                 {rows.map((row, index) => (
                     <Fragment key={row.key}>

@@ -22,7 +22,7 @@ export function DateTimeField<Input extends FieldValues, Output>({
     control,
     name,
     label,
-}: FieldProps<Input, Output, string>): ReactElement {
+}: Omit<FieldProps<Input, Output, string>, 'hint'>): ReactElement {
     const { t } = useTranslation();
     const { dark: isDark } = useAppTheme();
     const { formatDate, locale } = useFormatters();

@@ -11,7 +11,7 @@ import type { MenuItem } from '../common/MenuSheet';
 import { ScreenHeader, type ScreenHeaderProps } from '../common/ScreenHeader';
 
 /** A ScreenHeader with the menu that reopens, edits or deletes match. */
-export function ReportHeader({ match, ...headerProps }: ScreenHeaderProps & { match: Match }): ReactElement {
+export function ReportHeader({ match, ...headerProps }: Omit<ScreenHeaderProps, 'menu'> & { match: Match }): ReactElement {
     const { t } = useTranslation();
     const confirmDeleteMatch = useDeleteMatch();
     const reopenCommand = useReopenCommand(match);
