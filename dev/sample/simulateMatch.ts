@@ -2,7 +2,7 @@ import { sort } from 'd3-array';
 
 import { pauseClock } from '@/domain/match/clock';
 import { editEvent, type EventDetails } from '@/domain/match/corrections';
-import { canComeOn, getCurrentLineup, getOutfieldPlayerIds, type Lineup } from '@/domain/match/lineup';
+import { canBeSubstitutedIn, getCurrentLineup, getOutfieldPlayerIds, type Lineup } from '@/domain/match/lineup';
 import { orientLocation } from '@/domain/match/location';
 import { logAction } from '@/domain/match/logging';
 import { endPeriod, startNextPeriod } from '@/domain/match/periods';
@@ -101,7 +101,7 @@ function simulateSubstitution(document: MatchDocument, options: SimulationOption
     }
     const benchIds = document.appearances
         .map(({ playerId }) => playerId)
-        .filter((playerId) => canComeOn(lineup, playerId) && getPosition(options, playerId) !== 'goalkeeper');
+        .filter((playerId) => canBeSubstitutedIn(lineup, playerId) && getPosition(options, playerId) !== 'goalkeeper');
     const outfieldIds = sort(getOutfieldPlayerIds(lineup), () => random.getNumber(0, 1));
     const count = Math.min(random.pickItem([2, 4, 4]), benchIds.length, outfieldIds.length);
     const incomingPlayerIds = sort(benchIds, (id) => benchIds.indexOf(id) + random.getNumber(0, 1.5 * benchIds.length)).slice(

@@ -115,7 +115,7 @@ export function ImprovementGoalFormScreen({ squadDocument, goal, defaults }: Imp
                     name="window"
                     label={t('season.improvementGoalForm.window')}
                     hint={t('season.improvementGoalForm.windowHint')}
-                    range={LIMITS.goalWindow}
+                    range={LIMITS.improvementGoalWindow}
                 />
             </Card>
             {goal && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ImprovementGoal } from '@/domain/schemas/squad';
-import { computeGoalProgress } from '@/domain/season/improvementGoals';
+import { computeImprovementGoalProgress } from '@/domain/season/improvementGoals';
 import { findSubject } from '@/domain/season/subject';
 import type { TrendQuery } from '@/domain/season/trend';
 import { routes } from '@/navigation/routes';
@@ -38,7 +38,7 @@ export function ImprovementGoalsCard({
                     key={goal.id}
                     goal={goal}
                     subjectName={findSubject(squadDocument, goal.playerId)?.name ?? t('common.modes.team')}
-                    progress={computeGoalProgress(matches, goal)}
+                    progress={computeImprovementGoalProgress(matches, goal)}
                 />
             ))}
             {goals.length === 0 && (

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Player } from '@/domain/schemas/squad';
-import { listGoals } from '@/domain/season/improvementGoals';
+import { listImprovementGoals } from '@/domain/season/improvementGoals';
 import { listPlayedTotals } from '@/domain/season/seasonMatches';
 import { DEFAULT_TREND_QUERY, type TrendQuery } from '@/domain/season/trend';
 
@@ -45,7 +45,7 @@ function PlayerSeason({ player, ...loadedSeason }: LoadedSeason & { player: Play
     const [query, setQuery] = useState<TrendQuery>({ ...DEFAULT_TREND_QUERY, playerId, metricId });
     const events = useMemo(() => matches.flatMap((seasonMatch) => seasonMatch.events), [matches]);
     const matchTotals = listPlayedTotals(matches, playerId);
-    const goals = listGoals(squadDocument).filter((goal) => goal.playerId === playerId);
+    const goals = listImprovementGoals(squadDocument).filter((goal) => goal.playerId === playerId);
     const goalsCard = <ImprovementGoalsCard {...loadedSeason} goals={goals} query={query} />;
 
     if (matchTotals.length === 0) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Season, SquadDocument } from '@/domain/schemas/squad';
 import { COMPARED_MATCH_COUNT } from '@/domain/season/comparison';
-import { listGoals } from '@/domain/season/improvementGoals';
+import { listImprovementGoals } from '@/domain/season/improvementGoals';
 import { findSubjectId } from '@/domain/season/subject';
 import { DEFAULT_TREND_QUERY } from '@/domain/season/trend';
 import { listFinishedMatches } from '@/domain/squad/squadDocument';
@@ -51,7 +51,7 @@ export function SeasonTab({ squadDocument, season }: { squadDocument: SquadDocum
                         />
                     </ListCard>
                 )}
-                <ImprovementGoalsCard {...loadedSeason} goals={listGoals(squadDocument)} query={query} />
+                <ImprovementGoalsCard {...loadedSeason} goals={listImprovementGoals(squadDocument)} query={query} />
                 {squad.mode === 'team' && matchCount > 0 && <PlayingTimeCard {...loadedSeason} />}
             </>
         );

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { listGoals } from '@/domain/season/improvementGoals';
+import { listImprovementGoals } from '@/domain/season/improvementGoals';
 import { buildTrend, type TrendQuery } from '@/domain/season/trend';
 import { getMetric, hasRate } from '@/domain/stats/metrics';
 import { isRate } from '@/domain/stats/valueBasis';
@@ -25,7 +25,7 @@ export function TrendSection({ squadDocument, matches, query, leadingChip, onQue
     // A target is per match, so it is not comparable with a rate.
     const goals = isRate(metricId, basis)
         ? []
-        : listGoals(squadDocument).filter((goal) => goal.playerId === playerId && goal.metric === metricId);
+        : listImprovementGoals(squadDocument).filter((goal) => goal.playerId === playerId && goal.metric === metricId);
     return (
         <>
             <ChipScroller>

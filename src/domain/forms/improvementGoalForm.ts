@@ -44,7 +44,7 @@ export const improvementGoalFormSchema = z
         metric: idSchema,
         comparator: comparatorSchema,
         target: z.string(),
-        window: createIntegerSchema(LIMITS.goalWindow),
+        window: createIntegerSchema(LIMITS.improvementGoalWindow),
     })
     .transform((values, context): ImprovementGoalDetails => {
         const { format } = getMetric(values.metric);

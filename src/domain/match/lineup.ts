@@ -33,7 +33,7 @@ export function isAthleteOnCourt(lineup: Lineup): boolean {
     return !lineup.slots.includes(null);
 }
 
-export function canComeOn(lineup: Lineup, playerId: string): boolean {
+export function canBeSubstitutedIn(lineup: Lineup, playerId: string): boolean {
     return !lineup.slots.includes(playerId) && !lineup.sentOffPlayerIds.includes(playerId);
 }
 

@@ -40,7 +40,7 @@ export type FeedbackCards = ReadonlyMap<string, FeedbackCard>;
 
 /** Goals are ranked on their own, so "shotsOnTarget" counts only the other shots on target here. */
 function getCount(metricId: FeedbackMetricId, totals: StatTotals): number {
-    return metricId === 'shotsOnTarget' ? totals.savedShotCount : (computeMetric(metricId, totals) ?? 0);
+    return metricId === 'shotsOnTarget' ? totals.onTargetOutcomeCount : (computeMetric(metricId, totals) ?? 0);
 }
 
 function measureMetric(metricId: FeedbackMetricId, totals: StatTotals, earlierTotals: StatTotals): FeedbackMetric {

@@ -12,7 +12,7 @@ export const LIMITS = {
     periodCount: { min: 1, max: 4 },
     periodMinutes: { min: 5, max: 30 },
     shirtNumber: { min: 0, max: 99 },
-    goalWindow: { min: 1, max: 10 },
+    improvementGoalWindow: { min: 1, max: 10 },
     customActionTypeCount: { min: 0, max: 10 },
     /** The clock display ends at 99:59. */
     clockMs: { min: 0, max: 5_999_000 },

@@ -54,7 +54,7 @@ const improvementGoalSchema = z.object({
     comparator: comparatorSchema,
     /** In the unit of the metric: 0 to 1 for a percentage. */
     target: z.number(),
-    window: createIntegerSchema(LIMITS.goalWindow),
+    window: createIntegerSchema(LIMITS.improvementGoalWindow),
     createdAt: dateTimeSchema,
 });
 

@@ -43,7 +43,7 @@ export function removeImprovementGoal(document: SquadDocument, goalId: string): 
 }
 
 /** Returns the goals with playerId set to their subject, so that in single mode a squad's goal is the athlete's. */
-export function listGoals(document: SquadDocument): ImprovementGoal[] {
+export function listImprovementGoals(document: SquadDocument): ImprovementGoal[] {
     return document.improvementGoals.map((goal) => ({ ...goal, playerId: findSubjectId(document, goal.playerId) }));
 }
 
@@ -63,7 +63,10 @@ function computeUnmetFraction({ comparator, target }: ImprovementGoalDetails, me
     return comparator === 'gte' ? Math.max(0, meanValue / target) : target / meanValue;
 }
 
-export function computeGoalProgress(matches: readonly SeasonMatch[], goal: ImprovementGoalDetails): ImprovementGoalProgress {
+export function computeImprovementGoalProgress(
+    matches: readonly SeasonMatch[],
+    goal: ImprovementGoalDetails
+): ImprovementGoalProgress {
     const recent = computeRecentMean(matches, goal);
     if (recent.matchCount < goal.window) {
         return { ...recent, mean: null, status: 'notEnoughMatches', fraction: 0 };

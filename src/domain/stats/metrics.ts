@@ -37,7 +37,7 @@ const countShots = createActionCounter('shot', 'goal');
 export const countNegativeActions = createActionCounter('loss', 'foul_committed');
 
 function countShotsOnTarget(totals: StatTotals): number {
-    return totals.savedShotCount + countGoals(totals);
+    return totals.onTargetOutcomeCount + countGoals(totals);
 }
 
 const METRIC_DEFINITIONS = {

@@ -8,7 +8,7 @@ export interface StatTotals {
     /** Event count by action type id. Leaves out team goals and conceded goals, which have no player. */
     actionCounts: Record<string, number | undefined>;
     /** Shot events with outcome "on_target". Excludes goals. */
-    savedShotCount: number;
+    onTargetOutcomeCount: number;
     effectiveCount: number;
     /** Goals for and against while on court; the score for a team. */
     goalsFor: number;
@@ -21,7 +21,7 @@ export function createTotals(): StatTotals {
     return {
         playingTimeMs: 0,
         actionCounts: {},
-        savedShotCount: 0,
+        onTargetOutcomeCount: 0,
         effectiveCount: 0,
         goalsFor: 0,
         goalsAgainst: 0,
@@ -37,7 +37,7 @@ export function getActionCount(totals: StatTotals, actionTypeId: string): number
 export function addPlayerEvent(totals: StatTotals, event: MatchEvent, customActionTypes: readonly ActionTypeEffect[]): void {
     totals.actionCounts[event.actionTypeId] = getActionCount(totals, event.actionTypeId) + 1;
     if (event.outcome === 'on_target') {
-        totals.savedShotCount += 1;
+        totals.onTargetOutcomeCount += 1;
     }
     if (isEffectiveEvent(event, customActionTypes)) {
         totals.effectiveCount += 1;
@@ -48,7 +48,7 @@ export function sumTotals(parts: readonly StatTotals[]): StatTotals {
     const totals = createTotals();
     for (const part of parts) {
         totals.playingTimeMs += part.playingTimeMs;
-        totals.savedShotCount += part.savedShotCount;
+        totals.onTargetOutcomeCount += part.onTargetOutcomeCount;
         totals.effectiveCount += part.effectiveCount;
         totals.goalsFor += part.goalsFor;
         totals.goalsAgainst += part.goalsAgainst;

@@ -16,8 +16,16 @@ const INVALID_CASES: InvalidCase[] = [
     ['a repeated custom action', ({ settings }) => settings.customActionTypes.push(settings.customActionTypes[0]), 'unique ids'],
     ['a player of another squad', ({ squads }) => (squads[0].players[0].squadId = squads[1].squad.id), 'squadId'],
     ['a single-mode squad with no player', ({ squads }) => (squads[1].players = []), 'one active player'],
-    ['a goal of an unknown player', ({ squads }) => (squads[0].improvementGoals[0].playerId = 'id-0'), 'a player with id'],
-    ['a goal of an unknown metric', ({ squads }) => (squads[0].improvementGoals[0].metric = 'toString'), 'a known metric'],
+    [
+        'an improvement goal of an unknown player',
+        ({ squads }) => (squads[0].improvementGoals[0].playerId = 'id-0'),
+        'a player with id',
+    ],
+    [
+        'an improvement goal of an unknown metric',
+        ({ squads }) => (squads[0].improvementGoals[0].metric = 'toString'),
+        'a known metric',
+    ],
     ['a match of an unknown squad', ({ squads }) => squads.shift(), 'a squad with id'],
     ['a match of an unknown season', ({ matches }) => (matches[0].match.seasonId = 'id-0'), 'a season with id'],
     ['a match in the other mode', ({ matches }) => (matches[0].match.mode = 'single'), 'match.mode'],

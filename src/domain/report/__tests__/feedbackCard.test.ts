@@ -4,8 +4,8 @@ import { buildFeedbackCard } from '../feedbackCard';
 
 const NO_EARLIER_MINUTES = { minutes: 0 };
 
-function createPlayerTotals({ minutes = 20, savedShotCount = 0, ...actionCounts }) {
-    return { ...createTotals(), playingTimeMs: minutes * MINUTE_MS, savedShotCount, actionCounts };
+function createPlayerTotals({ minutes = 20, onTargetOutcomeCount = 0, ...actionCounts }) {
+    return { ...createTotals(), playingTimeMs: minutes * MINUTE_MS, onTargetOutcomeCount, actionCounts };
 }
 
 /** Both arguments hold counts by action type id, over 20 minutes unless minutes is given. */
@@ -72,7 +72,7 @@ describe('focus', () => {
     });
 
     it('is never zero losses or zero fouls', () => {
-        expect(buildCard({ goal: 5, assist: 4, savedShotCount: 3, recovery: 2, foul_won: 1 }, {}).focusMetric.metricId).toBe(
+        expect(buildCard({ goal: 5, assist: 4, onTargetOutcomeCount: 3, recovery: 2, foul_won: 1 }, {}).focusMetric.metricId).toBe(
             'foulsWon'
         );
     });

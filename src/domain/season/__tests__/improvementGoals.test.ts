@@ -7,7 +7,7 @@ import {
     createSeasonMatches,
 } from '@test/support/seasonBuilder';
 
-import { computeGoalProgress, type ImprovementGoalDetails, listGoals } from '../improvementGoals';
+import { computeImprovementGoalProgress, type ImprovementGoalDetails, listImprovementGoals } from '../improvementGoals';
 
 const team = createTeam();
 
@@ -15,7 +15,7 @@ function computeBalanceProgress(
     ballBalances: Parameters<typeof buildBallBalanceSeason>[1],
     details?: Partial<ImprovementGoalDetails>
 ) {
-    return computeGoalProgress(
+    return computeImprovementGoalProgress(
         createSeasonMatches(buildBallBalanceSeason(team, ballBalances)),
         createImprovementGoalDetails(details)
     );
@@ -29,10 +29,13 @@ function computeAccuracyProgress(shotCounts: [onTarget: number, offTarget: numbe
                 .logActions(offTargetCount, 'shot', 7, { outcome: 'off_target' })
                 .finishMatch().document
     );
-    return computeGoalProgress(createSeasonMatches(documents), createImprovementGoalDetails({ metric: 'shotAccuracy', target }));
+    return computeImprovementGoalProgress(
+        createSeasonMatches(documents),
+        createImprovementGoalDetails({ metric: 'shotAccuracy', target })
+    );
 }
 
-describe('computeGoalProgress', () => {
+describe('computeImprovementGoalProgress', () => {
     it('averages the last window matches', () => {
         expect(computeBalanceProgress([9, 1, 2, 3]).mean).toBe(2);
     });
@@ -107,8 +110,8 @@ describe('computeGoalProgress', () => {
     });
 });
 
-describe('listGoals', () => {
+describe('listImprovementGoals', () => {
     it('gives a goal of a single-mode squad to the athlete', () => {
-        expect(listGoals(addDefaultImprovementGoal(createAthlete()))[0].playerId).toBe('player-7');
+        expect(listImprovementGoals(addDefaultImprovementGoal(createAthlete()))[0].playerId).toBe('player-7');
     });
 });
