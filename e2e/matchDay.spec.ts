@@ -84,6 +84,10 @@ for (const { locale, viewport } of [
             expect(await listUnreachableControls(page)).toEqual([]);
             await tapCourt(page, 0.85, 0.5);
             await getVisible(page, 'action-recovery').dblclick();
+            const undoBox = await getVisible(page, 'undo').boundingBox();
+            await pressTestIds(page, 'open-live-stats');
+            // The button that closes the panel lies over Undo.
+            await page.mouse.dblclick(undoBox.x + undoBox.width - 40, undoBox.y + 30);
             await pressTestIds(page, 'end-period', 'dialog-alternative', 'continue-match', 'action-assist', 'action-team_goal');
             await pressTestIds(page, 'toggle-on-court', 'end-period', 'dialog-alternative');
 

@@ -1,7 +1,8 @@
 import { startClock } from '@/domain/match/clock';
 import { DEFAULT_SETTINGS } from '@/domain/schemas/settings';
 
-import { createCustomActionType } from '../../test/support/factories';
+import { createCustomActionType, createTeam } from '../../test/support/factories';
+import { buildMatch } from '../../test/support/matchBuilder';
 import { openApp } from '../support/fixtures';
 import { pressTestIds, tapCourt } from '../support/liveActions';
 import { createLiveScenario } from '../support/liveScenarios';
@@ -62,7 +63,9 @@ async function captureTeamMatch(page, saveScreenshot) {
     await saveScreenshot('clock');
     await pressTestIds(page, 'open-match-menu');
     await saveScreenshot('menu');
-    await pressTestIds(page, 'add-missed-event', 'form-save');
+    await pressTestIds(page, 'add-missed-substitution');
+    await saveScreenshot('missed-substitution');
+    await pressTestIds(page, 'open-match-menu', 'add-missed-event', 'form-save');
     await saveScreenshot('missed-event');
     await pressTestIds(page, 'close-panel', 'action-more');
     await saveScreenshot('more');
@@ -137,6 +140,37 @@ captureScreens(
         await saveScreenshot('live-crowded-substitution');
         await pressTestIds(page, 'close-panel', 'open-live-stats');
         await saveScreenshot('live-crowded-stats');
+    },
+    LANDSCAPE
+);
+
+captureScreens(
+    'live corrections',
+    async (page, saveScreenshot) => {
+        const squad = createTeam({ periodCount: 4 });
+        const builder = buildMatch(squad, { absentNumbers: [6, 11] })
+            .endPeriod('30:11')
+            .startNextPeriod()
+            .endPeriod()
+            .startNextPeriod();
+        const { document } = builder
+            .endPeriod()
+            .startNextPeriod()
+            .setClock('3:00')
+            .logAction('red_card', 1)
+            .substitutePlayers([4], [5]);
+        await openApp(page, `/match/${document.match.id}/live`, { squads: [squad], matches: [document] });
+        await saveScreenshot('live-no-goalkeeper');
+        await pressTestIds(page, 'feed-entry');
+        await saveScreenshot('live-substitution-editor');
+        await pressTestIds(page, 'delete-entry');
+        await saveScreenshot('live-delete-entry');
+        await pressTestIds(page, 'dialog-cancel', 'open-match-menu');
+        await saveScreenshot('live-menu-four-periods');
+        await pressTestIds(page, 'edit-period-end');
+        await saveScreenshot('live-period-end');
+        await pressTestIds(page, 'open-match-menu', 'add-late-player');
+        await saveScreenshot('live-late-arrival');
     },
     LANDSCAPE
 );

@@ -5,8 +5,9 @@ export async function advanceTime(durationMs: number) {
     await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function pressElement(element) {
-    fireEvent.press(element);
+/** nativeEvent can give the position of the finger as pageX and pageY. */
+export async function pressElement(element, nativeEvent = {}) {
+    fireEvent.press(element, { nativeEvent });
     await advanceTime(0);
 }
 
@@ -51,8 +52,8 @@ export async function pressRowCommand(rowTitle: string, command: string) {
 /** The second press lands before the first one's asynchronous work has run. */
 export async function doublePressButton(name: string) {
     const button = screen.getByRole('button', { name });
-    fireEvent.press(button);
-    fireEvent.press(button);
+    fireEvent.press(button, { nativeEvent: {} });
+    fireEvent.press(button, { nativeEvent: {} });
     await advanceTime(0);
 }
 

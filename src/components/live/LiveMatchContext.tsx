@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, type ReactNode, useMemo } from 'react';
+import { createContext, type ReactElement, type ReactNode, type RefObject, useMemo, useRef } from 'react';
 import type { EqualityFn } from 'react-redux';
 
 import type { Participant } from '@/domain/match/participants';
@@ -15,6 +15,8 @@ interface LiveMatch {
     mode: SquadMode;
     participants: Participant[];
     participantsById: Record<string, Participant>;
+    /** The last tap on any control, for useTapFilter. */
+    lastTapRef: RefObject<{ controlId: string; timestampMs: number; x: number; y: number } | null>;
 }
 
 const LiveMatchContext = createContext<LiveMatch | null>(null);
@@ -22,9 +24,10 @@ const LiveMatchContext = createContext<LiveMatch | null>(null);
 export function LiveMatchProvider({ matchId, children }: { matchId: string; children: ReactNode }): ReactElement {
     const mode = useAppSelector((state) => selectMatch(state, matchId).mode);
     const participants = useAppSelector((state) => selectParticipants(state, selectLoadedMatchDocument(state, matchId)));
+    const lastTapRef: LiveMatch['lastTapRef'] = useRef(null);
     const liveMatch = useMemo(() => {
         const participantsById = Object.fromEntries(participants.map((participant) => [participant.id, participant]));
-        return { matchId, mode, participants, participantsById };
+        return { matchId, mode, participants, participantsById, lastTapRef };
     }, [matchId, mode, participants]);
     return <LiveMatchContext value={liveMatch}>{children}</LiveMatchContext>;
 }

@@ -16,22 +16,20 @@ import { Scoreboard } from './scoreboard/Scoreboard';
 import { useLiveDevice } from './useLiveDevice';
 import { LIVE_GAP, useLiveLayout } from './useLiveLayout';
 
-function useEntryFlowResetOnBlur(): void {
+function useEntryFlowResetOnUnmount(): void {
     const dispatch = useAppDispatch();
-    useFocusEffect(
-        useCallback(() => {
-            return () => {
-                dispatch(entryFlowReset({}));
-            };
-        }, [dispatch])
-    );
+    useEffect(() => {
+        return () => {
+            dispatch(entryFlowReset({}));
+        };
+    }, [dispatch]);
 }
 
 /** Memoized on matchId: each part subscribes to the state that it shows. */
 export const LiveScreen = memo(function LiveScreen({ matchId }: { matchId: string }): ReactElement {
     const { top, right, bottom, left } = useLiveLayout().padding;
     useLiveDevice();
-    useEntryFlowResetOnBlur();
+    useEntryFlowResetOnUnmount();
 
     return (
         <ThemeProvider theme={liveTheme}>
@@ -53,16 +51,18 @@ function PanelHost({ children }: { children: ReactNode }): ReactElement {
     const panel = useAppSelector(selectPanel);
     const canClose = useAppSelector(selectIsMoreOpen) || panel !== null;
 
-    useEffect(() => {
-        if (!canClose || Platform.OS !== 'android') {
-            return undefined;
-        }
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            dispatch(panelClosed());
-            return true;
-        });
-        return () => subscription.remove();
-    }, [canClose, dispatch]);
+    useFocusEffect(
+        useCallback(() => {
+            if (!canClose || Platform.OS !== 'android') {
+                return undefined;
+            }
+            const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+                dispatch(panelClosed());
+                return true;
+            });
+            return () => subscription.remove();
+        }, [canClose, dispatch])
+    );
 
     return <CoveredView cover={panel && <PanelContent panel={panel} />}>{children}</CoveredView>;
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type GestureResponderEvent, StyleSheet } from 'react-native';
 
 import { useAppDispatch } from '@/hooks/useStore';
 import { playHaptic } from '@/state/settings/settingsThunks';
 import { radius } from '@/styles/dimensions';
 
+import { useTapFilter } from './useTapFilter';
 import { Touchable, type TouchableProps } from '../common/Touchable';
 
 export interface LiveTouchableProps extends Omit<TouchableProps, 'onPress'> {
@@ -16,8 +17,12 @@ export interface LiveTouchableProps extends Omit<TouchableProps, 'onPress'> {
 /** A rounded Touchable with centred content that answers each press with a haptic. */
 export function LiveTouchable({ hasOwnHaptic, onPress, style, ...touchableProps }: LiveTouchableProps): ReactElement {
     const dispatch = useAppDispatch();
+    const acceptTap = useTapFilter();
 
-    function handlePress(): void {
+    function handlePress({ nativeEvent }: GestureResponderEvent): void {
+        if (!acceptTap(nativeEvent.pageX, nativeEvent.pageY)) {
+            return;
+        }
         if (!hasOwnHaptic) {
             dispatch(playHaptic('selection'));
         }

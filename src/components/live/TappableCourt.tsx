@@ -8,6 +8,7 @@ import { COURT_ASPECT_RATIO, COURT_BOUNDS, COURT_MARGIN, getLocationInBounds } f
 import type { CourtLocation } from '@/domain/match/location';
 import { courtColors, fixedColors } from '@/styles/colors';
 
+import { useTapFilter } from './useTapFilter';
 import { Court } from '../court/Court';
 import { CourtAnchor } from '../court/CourtAnchor';
 
@@ -24,12 +25,17 @@ interface TappableCourtProps {
 
 export function TappableCourt({ width, markerLocation, testID, onTap }: TappableCourtProps): ReactElement {
     const { t } = useTranslation();
+    const acceptTap = useTapFilter();
     const height = width / COURT_ASPECT_RATIO;
     const tapGesture = Gesture.Tap()
         .withTestId(testID)
         .maxDuration(MAX_TAP_DURATION_MS)
         .runOnJS(true)
-        .onEnd(({ x, y }, isSuccessful) => isSuccessful && onTap(getLocationInBounds(x / width, y / height)));
+        .onEnd(({ x, y, absoluteX, absoluteY }, isSuccessful) => {
+            if (isSuccessful && acceptTap(absoluteX, absoluteY)) {
+                onTap(getLocationInBounds(x / width, y / height));
+            }
+        });
     return (
         <GestureDetector gesture={tapGesture}>
             <View collapsable={false} testID={`${testID}-bounds`} style={{ width, height }}>

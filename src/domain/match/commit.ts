@@ -1,4 +1,3 @@
-import { isCardType } from '../actionTypes';
 import { buildLineupTimeline, getLineupAt, type LineupSegment } from './lineup';
 import { MatchRuleError } from './ruleError';
 import { computeScore } from './score';
@@ -13,22 +12,21 @@ function assertValidAssister(goal: MatchEvent, playerId: string, document: Match
     }
 }
 
-/** Throws MatchRuleError for an impossible lineup change, an invalid assister or a card after a red card. */
+/** Throws MatchRuleError for an impossible lineup change, an invalid assister or an action after a red card. */
 export function assertMatchRules(document: MatchDocument): void {
     const timeline = buildLineupTimeline(document);
     const sentOffPlayerIds = new Set<string>();
     for (const event of document.events) {
         const { actionTypeId, playerId, assistPlayerId, clockMs } = event;
+        // An assist is checked here, at the position of its goal.
         if (assistPlayerId !== null) {
             assertValidAssister(event, assistPlayerId, document, timeline);
         }
-        if (playerId !== null && isCardType(actionTypeId)) {
-            if (sentOffPlayerIds.has(playerId)) {
-                throw new MatchRuleError('playerSentOff', { playerId, clockMs });
-            }
-            if (actionTypeId === 'red_card') {
-                sentOffPlayerIds.add(playerId);
-            }
+        if (playerId !== null && sentOffPlayerIds.size > 0 && sentOffPlayerIds.has(playerId) && actionTypeId !== 'assist') {
+            throw new MatchRuleError('playerSentOff', { playerId, clockMs });
+        }
+        if (playerId !== null && actionTypeId === 'red_card') {
+            sentOffPlayerIds.add(playerId);
         }
     }
 }

@@ -1,9 +1,11 @@
 import { max } from 'd3-array';
 
-import { canHaveLocation, hasOutcome, isScoringEvent, isTeamGoal } from '../actionTypes';
+import { buildLineupTimeline, getLineupAt } from './lineup';
+import { canHaveLocation, hasOutcome, isCardType, isScoringEvent, isTeamGoal } from '../actionTypes';
 import type { OperationContext } from '../operationContext';
 import { commitEntries } from './commit';
 import {
+    compareEntries,
     createEntryHeader,
     createEvent,
     findEvent,
@@ -14,7 +16,7 @@ import {
     replaceEntry,
 } from './entries';
 import { isLinkedRedCard, replaceEventWithAssist, syncLinkedRedCards } from './linkedEvents';
-import { getPlayedMs } from './matchTime';
+import { assertTimePlayed } from './matchTime';
 import { MatchRuleError } from './ruleError';
 import type { Match, MatchDocument, MatchEvent } from '../schemas/match';
 
@@ -23,9 +25,14 @@ export type EventDetails = Pick<
     'playerId' | 'actionTypeId' | 'outcome' | 'x' | 'y' | 'assistPlayerId' | 'attackType' | 'period' | 'clockMs'
 >;
 
-function assertTimePlayed(match: Match, { period, clockMs }: MatchTime): void {
-    if (period < 1 || period > match.currentPeriod || clockMs < 0 || clockMs > getPlayedMs(match, period)) {
-        throw new MatchRuleError('timeNotPlayed', { clockMs });
+function assertActionOnCourt(document: MatchDocument, event: MatchEvent): void {
+    const { playerId, actionTypeId, clockMs } = event;
+    if (
+        playerId !== null &&
+        !isCardType(actionTypeId) &&
+        !getLineupAt(buildLineupTimeline(document), event).slots.includes(playerId)
+    ) {
+        throw new MatchRuleError('actionOffCourt', { playerId, clockMs });
     }
 }
 
@@ -99,6 +106,10 @@ export function editEvent(
     }
     assertTimePlayed(document.match, details);
     const editedEvent = { ...event, ...details, againstUs: details.actionTypeId === 'goal_conceded' };
+    // A corrected substitution can leave an action off court, and its other details stay editable.
+    if (editedEvent.playerId !== event.playerId || compareEntries(editedEvent, event) !== 0) {
+        assertActionOnCourt(document, editedEvent);
+    }
     return commitEntries(syncLinkedRedCards(replaceEventWithAssist(document, editedEvent, context), context));
 }
 
@@ -107,6 +118,7 @@ export function addMissedEvent(document: MatchDocument, details: EventDetails, c
         throw new MatchRuleError('assistWithoutGoal');
     }
     const event = createEvent(createEntryHeader(document, details, context), details.actionTypeId, details.playerId);
+    assertActionOnCourt(document, event);
     return editEvent({ ...document, events: insertEntry(document.events, event) }, event.id, details, context);
 }
 

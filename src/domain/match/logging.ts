@@ -4,8 +4,8 @@ import type { MatchDocument, MatchEvent } from '../schemas/match';
 import { SECOND_MS } from '../time';
 import { startClock } from './clock';
 import { commitEntries } from './commit';
-import { createEntryHeader, createEvent, insertEntry } from './entries';
-import { getCurrentLineup } from './lineup';
+import { createEntryHeader, createEvent, insertEntry, replaceEntry } from './entries';
+import { buildLineupTimeline, getCurrentLineup, getLineupAt } from './lineup';
 import { findAssist, replaceEventWithAssist, syncLinkedRedCards } from './linkedEvents';
 import { getCurrentTime, getPeriod } from './matchTime';
 import { isPeriodOpen } from './periods';
@@ -35,7 +35,7 @@ function ensurePlayerOnCourt(document: MatchDocument, playerId: string, context:
         return document;
     }
     if (document.match.mode === 'team') {
-        throw new MatchRuleError('playerNotOnCourt', { playerId, clockMs: document.match.clockMs });
+        throw new MatchRuleError('actionOffCourt', { playerId, clockMs: document.match.clockMs });
     }
     return insertLineupChange(document, createAthleteSubstitution(document, true), getCurrentTime(document.match), context);
 }
@@ -54,22 +54,27 @@ function findRecentTeamGoal(document: MatchDocument, { nowMs }: OperationContext
     return goal && isTeamGoal(goal) && Math.abs(nowMs - Date.parse(goal.createdAt)) <= SAME_GOAL_WINDOW_MS ? goal : undefined;
 }
 
-/** Returns the goal that an Assist tap refers to. Single mode logs the team goal when none is recent. */
-function resolveAssistedGoal(document: MatchDocument, playerId: string | null, context: OperationContext): LoggedAction {
-    const isTeamMode = document.match.mode === 'team';
-    const goal = isTeamMode ? findLatestGoal(document) : findRecentTeamGoal(document, context);
-    const isUnassisted = goal !== undefined && goal.assistPlayerId === null;
-    if (!isTeamMode) {
-        return isUnassisted ? { document, event: goal } : insertEvent(document, { actionTypeId: 'goal', playerId: null }, context);
-    }
-    if (!isUnassisted || goal.playerId === null || goal.playerId === playerId) {
+function getTeammateGoal(document: MatchDocument, playerId: string | null): LoggedAction {
+    const goal = findLatestGoal(document);
+    if (!goal || goal.assistPlayerId !== null || goal.playerId === null || goal.playerId === playerId) {
         throw new MatchRuleError('assistWithoutGoal');
     }
     return { document, event: goal };
 }
 
+/** Returns the recent team goal, or logs one. A goal from before the athlete came on moves to the present. */
+function ensureTeamGoal(document: MatchDocument, context: OperationContext): LoggedAction {
+    const goal = findRecentTeamGoal(document, context);
+    if (!goal || goal.assistPlayerId !== null) {
+        return insertEvent(document, { actionTypeId: 'goal', playerId: null }, context);
+    }
+    const wasOnBench = getLineupAt(buildLineupTimeline(document), goal).slots.includes(null);
+    const event = wasOnBench ? { ...goal, ...getCurrentTime(document.match), sequenceNumber: document.nextSequenceNumber } : goal;
+    return { document: { ...document, events: replaceEntry(document.events, event) }, event };
+}
+
 function insertAssist(source: MatchDocument, playerId: string | null, context: OperationContext): LoggedAction {
-    const goal = resolveAssistedGoal(source, playerId, context);
+    const goal = source.match.mode === 'team' ? getTeammateGoal(source, playerId) : ensureTeamGoal(source, context);
     const document = replaceEventWithAssist(goal.document, { ...goal.event, assistPlayerId: playerId }, context);
     return { document, event: findAssist(document, goal.event.id) ?? goal.event };
 }

@@ -1,6 +1,7 @@
 import { range, sum } from 'd3-array';
 
 import type { MatchTime } from './entries';
+import { MatchRuleError } from './ruleError';
 import type { Match, MatchPeriod } from '../schemas/match';
 
 export function isInProgress({ status }: Pick<Match, 'status'>): boolean {
@@ -43,4 +44,10 @@ export function getCurrentTime(match: Match): MatchTime {
 
 export function clampToPlayedTime(match: Match, { period, clockMs }: MatchTime): MatchTime {
     return { period, clockMs: Math.min(Math.max(clockMs, 0), getPlayedMs(match, period)) };
+}
+
+export function assertTimePlayed(match: Match, { period, clockMs }: MatchTime): void {
+    if (period < 1 || period > match.currentPeriod || clockMs < 0 || clockMs > getPlayedMs(match, period)) {
+        throw new MatchRuleError('timeNotPlayed', { clockMs });
+    }
 }

@@ -5,7 +5,7 @@ import type { Player } from '../schemas/squad';
 
 /** A player as shown for one match, with the number worn that day. */
 export interface Participant extends Pick<Player, 'id' | 'name' | 'number' | 'position'> {
-    /** The first name, plus the last initial when a teammate shares it. */
+    /** The first name, with as much more as it takes to tell teammates apart. */
     shortName: string;
 }
 
@@ -23,12 +23,17 @@ export function getShirtLabel({ name, number }: Pick<Player, 'name' | 'number'>)
     return number === null ? getInitial(name) : String(number);
 }
 
-/** allNames includes name. */
-export function getShortName(name: string, allNames: readonly string[]): string {
-    const [firstName, ...laterNames] = name.split(' ');
+/** Returns the first name, then with the last initial, then with the last name. Words with no letter are skipped. */
+function listNameForms(name: string): string[] {
+    const [firstName = name, ...laterNames] = name.split(' ').filter((word) => word.toLowerCase() !== word.toUpperCase());
     const lastName = laterNames.at(-1);
-    const isAmbiguous = allNames.filter((otherName) => otherName.split(' ')[0] === firstName).length > 1;
-    return isAmbiguous && lastName ? `${firstName} ${getInitial(lastName)}.` : firstName;
+    return lastName ? [firstName, `${firstName} ${getInitial(lastName)}.`, `${firstName} ${lastName}`] : [firstName];
+}
+
+/** Returns the shortest form of name that no other of allNames has. allNames includes name. */
+export function getShortName(name: string, allNames: readonly string[]): string {
+    const otherForms = allNames.filter((otherName) => otherName !== name).flatMap(listNameForms);
+    return listNameForms(name).find((form) => !otherForms.includes(form)) ?? name;
 }
 
 export function listParticipants(appearances: readonly Appearance[], players: readonly Player[]): Participant[] {

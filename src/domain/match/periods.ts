@@ -1,7 +1,7 @@
 import type { Match, MatchDocument } from '../schemas/match';
 import { SECOND_MS } from '../time';
 import { clampClockMs } from './clock';
-import { compareEntries, type MatchEntry, mergeEntries } from './entries';
+import { compareEntries, type MatchEntry, type MatchTime, mergeEntries } from './entries';
 import { getPeriod, getPlayedMs, updatePeriod } from './matchTime';
 
 const PLANNED_END_TOLERANCE_MS = 30 * SECOND_MS;
@@ -10,16 +10,14 @@ export function isPeriodOpen({ status }: Pick<Match, 'status'>): boolean {
     return status === 'live' || status === 'paused';
 }
 
-/** Returns the entries of the current period that are later than clockMs, in match order. */
-export function listEntriesAfter({ match, events, lineupChanges }: MatchDocument, clockMs: number): MatchEntry[] {
-    return mergeEntries<MatchEntry>(events, lineupChanges).filter(
-        (entry) => entry.period === match.currentPeriod && entry.clockMs > clockMs
-    );
+/** Returns the entries of period that are later than clockMs, in match order. */
+export function listEntriesAfter({ events, lineupChanges }: MatchDocument, { period, clockMs }: MatchTime): MatchEntry[] {
+    return mergeEntries<MatchEntry>(events, lineupChanges).filter((entry) => entry.period === period && entry.clockMs > clockMs);
 }
 
 /** Moves later entries to clockMs. They take new sequence numbers, so they keep their order once their times tie. */
-function clampEntries(document: MatchDocument, clockMs: number): MatchDocument {
-    const laterEntries = listEntriesAfter(document, clockMs);
+function clampEntries(document: MatchDocument, { period, clockMs }: MatchTime): MatchDocument {
+    const laterEntries = listEntriesAfter(document, { period, clockMs });
 
     function clampEntry<Entry extends MatchEntry>(entry: Entry): Entry {
         const index = laterEntries.findIndex((laterEntry) => compareEntries(laterEntry, entry) === 0);
@@ -40,7 +38,7 @@ export function setClock(document: MatchDocument, requestedClockMs: number): Mat
         return document;
     }
     const clockMs = clampClockMs(requestedClockMs);
-    return { ...clampEntries(document, clockMs), match: { ...document.match, clockMs } };
+    return { ...clampEntries(document, { period: document.match.currentPeriod, clockMs }), match: { ...document.match, clockMs } };
 }
 
 /** True when clockMs is far enough from the period length that ending at the length is a separate choice. */
@@ -64,6 +62,11 @@ export function endPeriod(document: MatchDocument, endMs: number = document.matc
         ...clampedDocument,
         match: { ...match, status: isLastPeriod(match) ? 'finished' : 'interval', clockStartedAtMs: null },
     };
+}
+
+/** Corrects the end of a period before the current one. Its later entries move back to end. */
+export function movePeriodEnd(document: MatchDocument, end: MatchTime): MatchDocument {
+    return { ...clampEntries(document, end), match: updatePeriod(document.match, end.period, { endMs: end.clockMs }) };
 }
 
 /** Moves from the interval to the next period, paused at 0:00. */

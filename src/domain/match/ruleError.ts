@@ -7,6 +7,8 @@ type MatchRuleCode =
     | 'assistWithoutGoal'
     | 'assisterIsScorer'
     | 'assisterNotOnCourt'
+    | 'actionOffCourt'
+    | 'endNotAfterStart'
     | 'timeNotPlayed';
 
 export interface MatchRuleViolation {

@@ -63,9 +63,9 @@ export function updateDraftMatch(
     return { ...draft, match, appearances: createAppearances(match.id, appearances, context) };
 }
 
-export function addBenchAppearance(draft: MatchDocument, { id, number }: Player, context: OperationContext): MatchDocument {
+export function addBenchAppearance(document: MatchDocument, { id, number }: Player, context: OperationContext): MatchDocument {
     const details = { playerId: id, number, starter: false, isGoalkeeper: false };
-    return { ...draft, appearances: [...draft.appearances, ...createAppearances(draft.match.id, [details], context)] };
+    return { ...document, appearances: [...document.appearances, ...createAppearances(document.match.id, [details], context)] };
 }
 
 /** Opens a draft for live logging, paused at 0:00. */

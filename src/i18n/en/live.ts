@@ -13,6 +13,7 @@ export const live = {
     },
     skip: { location: 'No spot', outcome: 'Not sure', assister: 'No assist' },
     hints: {
+        noGoalkeeper: 'Nobody is in goal. Choose a goalkeeper in Substitution.',
         kickoff: 'Start the clock at kick-off',
         pickPlayer: 'Tap the player who made the play',
         pickAction: 'Tap what {{name}} did',
@@ -22,6 +23,8 @@ export const live = {
         foulLimit: { foul_committed: 'Our next foul gives them a 10 m kick', foul_won: 'Their next foul gives us a 10 m kick' },
     },
     violations: {
+        actionOffCourt: '{{name}} was off court at {{time}}. Change the time, or correct the substitution first.',
+        endNotAfterStart: 'The change back must come after the substitution.',
         playerRequired: 'Tap a player first',
         playerNotOnCourt: '{{name}} must be on court for the change at {{time}}. Correct that change first.',
         playerAlreadyOnCourt: '{{name}} would already be on court at the change at {{time}}. Correct that change first.',
@@ -70,8 +73,8 @@ export const live = {
     },
     substitution: {
         title: 'Substitution',
-        outgoing: 'Going off · time played',
-        incoming: 'Coming on',
+        outgoing: 'On court · who goes off?',
+        incoming: 'Bench · who comes on?',
         pickMore: 'Pick {{count}} more',
         recentOutfieldLineup: 'Bring on the recent four {{numbers}}',
         emptyBench: 'Nobody is on the bench.',
@@ -85,10 +88,23 @@ export const live = {
     },
     menu: {
         title: 'Corrections',
-        addMissed: 'Add a missed action',
+        addMissed: 'Missed action',
+        addMissedSubstitution: 'Missed substitution',
+        periodEnd: 'Length: {{period}}',
         returnToInterval: 'Back to the break',
         flip: 'Flip {{period}}',
         flipHint: 'If we were attacking the other way, this also turns the spots already marked.',
+    },
+    lateArrival: { title: 'Late arrival', question: 'Who has arrived?', empty: 'Everyone in the squad is already in this match.' },
+    missedSubstitution: {
+        start: 'From',
+        end: 'Until',
+        addEnd: 'Add a time of changing back',
+        removeEnd: 'Remove the time of changing back',
+        outgoingPlayerId: 'Was really on the bench',
+        incomingPlayerId: 'Was really on court',
+        wrongPlayer: 'Wrong player',
+        hint: 'Actions logged in that time go to the player who was on court.',
     },
     stats: {
         title: 'Live stats',
@@ -105,6 +121,7 @@ export const live = {
         },
     },
     editor: {
+        deleteTitle: 'Delete this entry?',
         player: 'Player',
         action: 'Action',
         outcome: 'Outcome',

@@ -16,6 +16,7 @@ export const live: Translation<typeof source> = {
     },
     skip: { location: 'Sem local', outcome: 'Não sei', assister: 'Sem assistência' },
     hints: {
+        noGoalkeeper: 'Ninguém está no gol. Escolha o goleiro em Substituição.',
         kickoff: 'Inicie o cronômetro no apito inicial',
         pickPlayer: 'Toque em quem fez a jogada',
         pickAction: 'Toque no que {{name}} fez',
@@ -28,6 +29,8 @@ export const live: Translation<typeof source> = {
         },
     },
     violations: {
+        actionOffCourt: '{{name}} não estava em jogo aos {{time}}. Mude o tempo ou corrija primeiro a substituição.',
+        endNotAfterStart: 'A volta tem de ser depois da substituição.',
         playerRequired: 'Toque primeiro no jogador',
         playerNotOnCourt: '{{name}} precisa estar em jogo na troca aos {{time}}. Corrija essa troca primeiro.',
         playerAlreadyOnCourt: '{{name}} já estaria em jogo na troca aos {{time}}. Corrija essa troca primeiro.',
@@ -76,8 +79,8 @@ export const live: Translation<typeof source> = {
     },
     substitution: {
         title: 'Substituição',
-        outgoing: 'Sai · tempo jogado',
-        incoming: 'Entra',
+        outgoing: 'Em jogo · quem sai?',
+        incoming: 'Banco · quem entra?',
         pickMore: 'Escolha mais {{count}}',
         recentOutfieldLineup: 'Colocar o quarteto recente {{numbers}}',
         emptyBench: 'Não há ninguém no banco.',
@@ -91,10 +94,23 @@ export const live: Translation<typeof source> = {
     },
     menu: {
         title: 'Correções',
-        addMissed: 'Adicionar lance esquecido',
+        addMissed: 'Lance esquecido',
+        addMissedSubstitution: 'Substituição esquecida',
+        periodEnd: 'Duração: {{period}}',
         returnToInterval: 'Voltar ao intervalo',
         flip: 'Inverter {{period}}',
         flipHint: 'Se o ataque era para o outro lado, isto também inverte os locais já marcados.',
+    },
+    lateArrival: { title: 'Chegou depois', question: 'Quem chegou?', empty: 'Todos os jogadores já estão neste jogo.' },
+    missedSubstitution: {
+        start: 'De',
+        end: 'Até',
+        addEnd: 'Indicar quando voltou a trocar',
+        removeEnd: 'Remover o tempo da volta',
+        outgoingPlayerId: 'Na verdade estava no banco',
+        incomingPlayerId: 'Na verdade estava em jogo',
+        wrongPlayer: 'Jogador errado',
+        hint: 'As ações desse tempo passam para quem estava em jogo.',
     },
     stats: {
         title: 'Números',
@@ -111,6 +127,7 @@ export const live: Translation<typeof source> = {
         },
     },
     editor: {
+        deleteTitle: 'Apagar este lance?',
         player: 'Jogador',
         action: 'Ação',
         outcome: 'Resultado',

@@ -10,6 +10,7 @@ export const live: TranslationOverlay<typeof source> = {
         assister: 'Golo! Quem fez a assistência?',
     },
     hints: {
+        noGoalkeeper: 'Ninguém está na baliza. Escolha o guarda-redes em Substituição.',
         kickoff: 'Inicie o cronómetro ao apito inicial',
         periodLength: '{{time}} de jogo. Termine ao apito.',
         foulLimit: { foul_committed: 'A nossa próxima falta dá livre de 10 m', foul_won: 'A próxima falta deles dá livre de 10 m' },

@@ -7,9 +7,10 @@ import type { MatchRuleViolation } from '@/domain/match/ruleError';
 
 /** A view that replaces the board under the scoreboard. */
 export type LivePanel =
-    | { kind: 'menu' | 'stats' | 'clock' }
+    | { kind: 'menu' | 'stats' | 'clock' | 'lateArrival' }
+    | { kind: 'periodEnd'; period: number }
     /** time is the clock time at which the panel opened. */
-    | { kind: 'substitution' | 'emptySlot' | 'goalkeeper' | 'missedEvent'; time: MatchTime }
+    | { kind: 'substitution' | 'emptySlot' | 'goalkeeper' | 'missedEvent' | 'missedSubstitution'; time: MatchTime }
     | { kind: 'cardRecipient'; cardTypeId: CardTypeId }
     | { kind: 'entry'; entry: MatchEntry };
 

@@ -98,7 +98,7 @@ describe('End period', () => {
 
         for (const testId of ['end-period', 'dialog-confirm']) {
             const button = screen.getByTestId(testId);
-            await act(async () => [1, 2].forEach(() => fireEvent.press(button)));
+            await act(async () => [1, 2].forEach(() => fireEvent.press(button, { nativeEvent: {} })));
         }
 
         expect(getStoredMatch().match).toMatchObject({ status: 'interval', currentPeriod: 1 });

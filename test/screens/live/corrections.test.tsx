@@ -85,7 +85,7 @@ describe('the event editor', () => {
         await renderLiveMatch({ squad, document: buildMatch(squad).logAction('goal', 7).document });
 
         await pressTestId('feed-entry');
-        await pressButton('Delete');
+        await pressButtons('Delete', 'Delete');
 
         expect(screen.getByTestId('score')).toHaveTextContent('0–0');
     });
@@ -93,7 +93,7 @@ describe('the event editor', () => {
     it('adds a missed action to an earlier period', async () => {
         await renderLiveMatch({ squad, document: buildMatch(squad).endPeriod().startNextPeriod().setClock('3:00').document });
 
-        await pressButtons('More options', 'Add a missed action');
+        await pressButtons('More options', 'Missed action');
         await pickChoice('Action', 'Recovery');
         await pickChoice('Player', '4 Davi');
         await pressTestId('edit-time');

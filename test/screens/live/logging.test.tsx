@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_SETTINGS } from '@/domain/schemas/settings';
 import { createAthlete, createCustomActionType } from '@test/support/factories';
-import { advanceTime, pressButton, pressButtons, pressControl, pressTestId } from '@test/support/interactions';
+import { advanceTime, pressButton, pressButtons, pressControl, pressElement, pressTestId } from '@test/support/interactions';
 import { listFeedRows, logPlayerAction, pressPlayer, renderLiveMatch, tapCourt } from '@test/support/liveScreen';
 
 describe('the entry flow', () => {
@@ -190,6 +190,18 @@ describe('a double tap', () => {
         await pressButton('Save');
 
         expect(getStoredMatch().events).toHaveLength(2);
+    });
+
+    it('does not reach a control that the first tap uncovered', async () => {
+        const { getStoredMatch } = await renderLiveMatch();
+        const position = { pageX: 700, pageY: 80 };
+        await pressButtons('Save', 'Live stats');
+
+        await pressElement(screen.getByRole('button', { name: 'Back to match' }), position);
+        await advanceTime(150);
+        await pressElement(screen.getByRole('button', { name: 'Undo' }), position);
+
+        expect(getStoredMatch().events).toHaveLength(1);
     });
 
     it('on the court keeps the first location', async () => {

@@ -9,6 +9,7 @@ import {
     selectCurrentPeriod,
     selectIsGuided,
     selectIsPeriodLengthReached,
+    selectLineup,
     selectPeriodActionCount,
     selectPromptEvent,
 } from '@/state/live/liveSelectors';
@@ -20,20 +21,26 @@ import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 import { useLiveText } from '../useLiveText';
 
 const NOTICE_DURATION_MS = 3000;
+/** The reasons given in a panel are longer to read. */
+const PANEL_NOTICE_DURATION_MS = 7000;
 
-/** A notice expires only on the board. An open panel shows it until the panel closes. */
+/** Also expires the notice while an open panel shows it instead. */
 function useNoticeHint(): Hint | null {
     const dispatch = useAppDispatch();
     const { describeNotice } = useLiveText();
-    const notice = useAppSelector((state) => (selectPanel(state) ? null : selectNotice(state)));
+    const notice = useAppSelector(selectNotice);
+    const isInPanel = useAppSelector((state) => selectPanel(state) !== null);
     useEffect(() => {
         if (!notice) {
             return undefined;
         }
-        const timeout = setTimeout(() => dispatch(noticeChanged(null)), NOTICE_DURATION_MS);
+        const timeout = setTimeout(() => dispatch(noticeChanged(null)), isInPanel ? PANEL_NOTICE_DURATION_MS : NOTICE_DURATION_MS);
         return () => clearTimeout(timeout);
-    }, [dispatch, notice]);
-    return notice && { text: describeNotice(notice), emphasis: notice.kind === 'refused' ? 'warning' : 'info' };
+    }, [dispatch, isInPanel, notice]);
+    if (!notice || isInPanel) {
+        return null;
+    }
+    return { text: describeNotice(notice), emphasis: notice.kind === 'refused' ? 'warning' : 'info' };
 }
 
 function usePromptHint(): Hint | null {
@@ -77,6 +84,13 @@ function useFoulHint(): Hint | null {
     );
 }
 
+function useGoalkeeperHint(): Hint | null {
+    const { t } = useTranslation();
+    const { mode } = useLiveMatch();
+    const hasGoalkeeper = useLiveSelector((state, matchId) => selectLineup(state, matchId).goalkeeperId !== null);
+    return mode === 'team' && !hasGoalkeeper ? { text: t('live.hints.noGoalkeeper'), emphasis: 'warning' } : null;
+}
+
 function useGuideHint(): Hint | null {
     const { t } = useTranslation();
     const { mode, participants, participantsById } = useLiveMatch();
@@ -91,6 +105,8 @@ function useGuideHint(): Hint | null {
 
 /** Shows the most urgent hint. */
 export function CourtHint(): ReactElement | null {
-    const hint = [useNoticeHint(), usePromptHint(), usePeriodHint(), useFoulHint(), useGuideHint()].find(Boolean);
+    const hint = [useNoticeHint(), usePromptHint(), usePeriodHint(), useFoulHint(), useGoalkeeperHint(), useGuideHint()].find(
+        Boolean
+    );
     return hint ? <HintPill {...hint} /> : null;
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,16 +12,16 @@ import { reportViolation } from '@/state/live/violationThunks';
 import { selectLoadedMatchDocument } from '@/state/matches/matchSelectors';
 import { spacing } from '@/styles/dimensions';
 
-import { ChoiceGrid } from './ChoiceGrid';
-import { EventFieldRow } from './EventFieldRow';
+import { EditorFieldRow } from './EditorFieldRow';
+import { AllChoices, ExpandedField } from './ExpandedField';
 import { LocationField } from './LocationField';
 import { TimeEditor } from './TimeEditor';
 import { TimeField } from './TimeField';
-import { type EventField, useEventFields } from './useEventFields';
+import { useEventFields } from './useEventFields';
 import { AppText } from '../../common/AppText';
 import { LiveButton } from '../LiveButton';
 import { useLiveSelector } from '../LiveMatchContext';
-import { Panel, PanelBody, PanelFooter, PanelHeading } from '../panels/Panel';
+import { Panel, PanelBody, PanelFooter } from '../panels/Panel';
 import { LIVE_GAP, useLiveLayout } from '../useLiveLayout';
 
 /** The editor's court relative to the board's, leaving room for the time row and the footer under it. */
@@ -77,11 +77,11 @@ export function EventEditor({ initialDraft, sequenceNumber, onSave, onDelete }: 
             <View style={[styles.columns, !isPortrait && styles.landscapeColumns]}>
                 <View style={styles.fields}>
                     <PanelBody>
-                        <EventFieldRow field={fields.player} onShowAll={() => setExpandedField('player')} />
-                        <EventFieldRow field={fields.action} onShowAll={() => setExpandedField('action')} />
-                        <EventFieldRow field={fields.outcome} />
-                        <EventFieldRow field={fields.assister} />
-                        <EventFieldRow field={fields.attackType} />
+                        <EditorFieldRow field={fields.player} onShowAll={() => setExpandedField('player')} />
+                        <EditorFieldRow field={fields.action} onShowAll={() => setExpandedField('action')} />
+                        <EditorFieldRow field={fields.outcome} />
+                        <EditorFieldRow field={fields.assister} />
+                        <EditorFieldRow field={fields.attackType} />
                         {isAssist && <AppText tone="muted">{t('live.editor.assistHint')}</AppText>}
                     </PanelBody>
                 </View>
@@ -104,58 +104,10 @@ export function EventEditor({ initialDraft, sequenceNumber, onSave, onDelete }: 
     );
 }
 
-function ExpandedField({ title, onDone, children }: { title: string; onDone: () => void; children: ReactNode }): ReactElement {
-    const { t } = useTranslation();
-    return (
-        <Panel>
-            <PanelHeading>{title}</PanelHeading>
-            {children}
-            <LiveButton
-                layout="inline"
-                icon="check"
-                label={t('live.editor.done')}
-                testID="collapse-field"
-                style={styles.done}
-                onPress={onDone}
-            />
-        </Panel>
-    );
-}
-
-function AllChoices<Value>({
-    field: { label, choices, value, onChange },
-    onPick,
-}: {
-    field: EventField<Value>;
-    onPick: () => void;
-}): ReactElement {
-    const { isPortrait } = useLiveLayout();
-
-    function pickChoice(pickedValue: Value): void {
-        onChange(pickedValue);
-        onPick();
-    }
-
-    return (
-        <PanelBody>
-            <ChoiceGrid
-                label={label}
-                choices={choices}
-                value={value}
-                columnCount={isPortrait ? 3 : 6}
-                style={styles.allChoices}
-                onChange={pickChoice}
-            />
-        </PanelBody>
-    );
-}
-
 const styles = StyleSheet.create({
     columns: { flex: 1, gap: spacing.sm },
     landscapeColumns: { flexDirection: 'row' },
     fields: { flex: 1 },
     sideColumn: { minWidth: 280, gap: LIVE_GAP },
     timeRow: { flexDirection: 'row', gap: spacing.xs, marginBottom: 'auto' },
-    done: { alignSelf: 'flex-end' },
-    allChoices: { flexGrow: 1, maxHeight: 480 },
 });

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { addMissedEvent, deleteEntry, editEvent, getEditableEvent } from '@/domain/match/corrections';
+import { addMissedEvent, editEvent, getEditableEvent } from '@/domain/match/corrections';
 import type { MatchTime } from '@/domain/match/entries';
 import { getButtonId } from '@/domain/match/entryFlow';
 import { createEventDraft } from '@/domain/match/eventDraft';
@@ -10,12 +10,14 @@ import { changeEntries } from '@/state/live/entryThunks';
 import { selectLoadedMatchDocument } from '@/state/matches/matchSelectors';
 
 import { EventEditor } from './EventEditor';
+import { useDeleteEntry } from './useDeleteEntry';
 import { useLiveSelector } from '../LiveMatchContext';
 
 export function EditEventPanel({ event: feedEvent }: { event: MatchEvent }): ReactElement {
     const dispatch = useAppDispatch();
     const document = useLiveSelector(selectLoadedMatchDocument);
     const [event] = useState(() => getEditableEvent(document, feedEvent));
+    const confirmDeletion = useDeleteEntry(event);
     return (
         <EventEditor
             initialDraft={{ ...event, buttonId: getButtonId(event) }}
@@ -23,7 +25,7 @@ export function EditEventPanel({ event: feedEvent }: { event: MatchEvent }): Rea
             onSave={(details) =>
                 dispatch(changeEntries(event.matchId, (source, context) => editEvent(source, event.id, details, context)))
             }
-            onDelete={() => dispatch(changeEntries(event.matchId, (source, context) => deleteEntry(source, event.id, context)))}
+            onDelete={confirmDeletion}
         />
     );
 }

@@ -10,7 +10,8 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectLineupTimeline } from '@/state/live/liveSelectors';
 import { selectCustomActionTypes } from '@/state/settings/settingsSlice';
 
-import type { Choice, ChoiceProps } from '../../common/choice';
+import type { EditorField } from './EditorFieldRow';
+import type { Choice } from '../../common/choice';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 import { useLiveText } from '../useLiveText';
 
@@ -21,18 +22,13 @@ export interface EventDraftProps {
     onChange: (changes: Partial<EventDraft>) => void;
 }
 
-export interface EventField<Value> extends ChoiceProps<Value> {
-    /** The choices after this many are behind a More button. Defaults to all. */
-    visibleCount?: number;
-}
-
 /** A field is null when the drafted action does not have it. */
 interface EventFields {
-    player: EventField<string | null> | null;
-    action: EventField<string> | null;
-    outcome: EventField<Outcome> | null;
-    assister: EventField<string | null> | null;
-    attackType: EventField<AttackType | null> | null;
+    player: EditorField<string | null> | null;
+    action: EditorField<string> | null;
+    outcome: EditorField<Outcome> | null;
+    assister: EditorField<string | null> | null;
+    attackType: EditorField<AttackType | null> | null;
 }
 
 /** The players offered first are those on court at the drafted time. sequenceNumber settles a tie with a substitution. */

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { clampClockMs } from '@/domain/match/clock';
-import { listEntriesAfter } from '@/domain/match/periods';
-import { formatClock, SECOND_MS } from '@/domain/time';
-import { useOverlays } from '@/hooks/useOverlays';
+import { SECOND_MS } from '@/domain/time';
 import { useAppDispatch } from '@/hooks/useStore';
 import { selectClockMs } from '@/state/clock/clockSelectors';
 import { shiftClock } from '@/state/clock/clockThunks';
@@ -18,6 +16,7 @@ import { spacing } from '@/styles/dimensions';
 
 import { Panel, PanelFooter, PanelHeading } from './Panel';
 import { TimeSteppers } from './TimeSteppers';
+import { useClampConfirmation } from './useClampConfirmation';
 import { AppText } from '../../common/AppText';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
 import { type DurationSelector, RunningTime } from '../RunningTime';
@@ -26,7 +25,7 @@ import { type DurationSelector, RunningTime } from '../RunningTime';
 export function ClockPanel(): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
-    const { showDialog } = useOverlays();
+    const confirmClamp = useClampConfirmation();
     const { matchId } = useLiveMatch();
     const { plannedMs } = useLiveSelector(selectCurrentPeriod);
     const [offsetMs, setOffsetMs] = useState(0);
@@ -50,18 +49,8 @@ export function ClockPanel(): ReactElement {
     }
 
     function saveOffset(): void {
-        const document = dispatch(readCurrentDocument(matchId));
-        const clockMs = clampClockMs(document.match.clockMs + offsetMs);
-        const count = listEntriesAfter(document, clockMs).length;
-        if (count === 0) {
-            applyOffset();
-            return;
-        }
-        showDialog({
-            title: t('live.clock.setBackTitle'),
-            message: t('live.clock.setBackMessage', { count, time: formatClock(clockMs) }),
-            confirmAction: { label: t('live.clock.setBack'), onPress: applyOffset },
-        });
+        const { currentPeriod, clockMs } = dispatch(readCurrentDocument(matchId)).match;
+        confirmClamp({ period: currentPeriod, clockMs: clampClockMs(clockMs + offsetMs) }, applyOffset);
     }
 
     return (

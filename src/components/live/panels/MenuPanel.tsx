@@ -41,6 +41,20 @@ export function MenuPanel(): ReactElement {
                         onPress={() => dispatch(openTimedPanel(match.id, 'missedEvent'))}
                     />
                     <LiveButton
+                        icon="swap-horizontal"
+                        label={t('live.menu.addMissedSubstitution')}
+                        testID="add-missed-substitution"
+                        onPress={() => dispatch(openTimedPanel(match.id, 'missedSubstitution'))}
+                    />
+                    {match.mode === 'team' && (
+                        <LiveButton
+                            icon="account-plus-outline"
+                            label={t('live.lateArrival.title')}
+                            testID="add-late-player"
+                            onPress={() => dispatch(panelOpened({ kind: 'lateArrival' }))}
+                        />
+                    )}
+                    <LiveButton
                         icon="timer-edit-outline"
                         label={t('live.clock.edit')}
                         onPress={() => dispatch(panelOpened({ kind: 'clock' }))}
@@ -50,6 +64,17 @@ export function MenuPanel(): ReactElement {
                         label={t('common.editMatchDetails')}
                         onPress={() => router.navigate(routes.editMatch(match.id))}
                     />
+                    {listPlayedPeriods(match)
+                        .slice(0, -1)
+                        .map((period) => (
+                            <LiveButton
+                                key={period}
+                                icon="flag-checkered"
+                                label={t('live.menu.periodEnd', { period: getPeriodLabel(match, period) })}
+                                testID="edit-period-end"
+                                onPress={() => dispatch(panelOpened({ kind: 'periodEnd', period }))}
+                            />
+                        ))}
                     {canReturnToInterval(document) && (
                         <LiveButton
                             icon="backup-restore"
@@ -77,5 +102,5 @@ export function MenuPanel(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    grid: { flexGrow: 1, maxHeight: 180, marginBottom: spacing.sm },
+    grid: { flexGrow: 1, maxHeight: 240, marginBottom: spacing.xs },
 });

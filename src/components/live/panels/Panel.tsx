@@ -63,7 +63,6 @@ export function PanelFooter({ children, onDelete, onSave }: PanelFooterProps): R
                         label={t('common.delete')}
                         tone="negative"
                         testID="delete-entry"
-                        hasOwnHaptic
                         onPress={onDelete}
                     />
                 )}

@@ -4,12 +4,15 @@ import { isLineupChange } from '@/domain/match/entries';
 import type { LivePanel } from '@/state/live/liveSlice';
 
 import { ClockPanel } from './ClockPanel';
+import { LateArrivalPanel } from './LateArrivalPanel';
 import { MenuPanel } from './MenuPanel';
+import { PeriodEndPanel } from './PeriodEndPanel';
 import { CardRecipientPanel, EmptySlotPanel, GoalkeeperPanel } from './PlayerPickerPanels';
 import { StatsPanel } from './StatsPanel';
 import { SubstitutionPanel } from './SubstitutionPanel';
 import { EditEventPanel, MissedEventPanel } from '../editor/EventPanels';
 import { LineupChangePanel } from '../editor/LineupChangePanel';
+import { MissedSubstitutionPanel } from '../editor/MissedSubstitutionPanel';
 
 export function PanelContent({ panel }: { panel: LivePanel }): ReactElement {
     switch (panel.kind) {
@@ -29,6 +32,12 @@ export function PanelContent({ panel }: { panel: LivePanel }): ReactElement {
             return <CardRecipientPanel cardTypeId={panel.cardTypeId} />;
         case 'missedEvent':
             return <MissedEventPanel time={panel.time} />;
+        case 'missedSubstitution':
+            return <MissedSubstitutionPanel time={panel.time} />;
+        case 'periodEnd':
+            return <PeriodEndPanel period={panel.period} />;
+        case 'lateArrival':
+            return <LateArrivalPanel />;
         case 'entry':
             return isLineupChange(panel.entry) ? (
                 <LineupChangePanel change={panel.entry} />

@@ -47,7 +47,7 @@ export function EmptySlotPanel({ time }: { time: MatchTime }): ReactElement {
     const { matchId } = useLiveMatch();
     const { lineup, benchIds } = useLineup();
     return (
-        <PlayerPickerPanel title={t('live.pickers.emptySlot')}>
+        <PlayerPickerPanel title={t(lineup.goalkeeperId === null ? 'live.pickers.goalkeeper' : 'live.pickers.emptySlot')}>
             <PlayerTileGrid
                 playerIds={benchIds}
                 onPress={(playerId) => dispatch(logSubstitution(matchId, createEmptySlotSubstitution(lineup, playerId), time))}

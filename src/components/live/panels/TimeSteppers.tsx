@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { formatClock, MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
+import { AppText } from '../../common/AppText';
 import { CellGrid } from '../CellGrid';
 import { LiveButton } from '../LiveButton';
 import { useLiveLayout } from '../useLiveLayout';
@@ -34,3 +37,22 @@ export function TimeSteppers({ onStep }: TimeSteppersProps): ReactElement {
         </CellGrid>
     );
 }
+
+/** A large time above the steppers. onChange receives a value that the caller must limit. */
+export function SteppedTime({ clockMs, onChange }: { clockMs: number; onChange: (clockMs: number) => void }): ReactElement {
+    useAnnouncement(formatClock(clockMs));
+    return (
+        <>
+            <View style={styles.reading}>
+                <AppText variant="clock" tone="accent" maxFontScale={1}>
+                    {formatClock(clockMs)}
+                </AppText>
+            </View>
+            <TimeSteppers onStep={(stepMs) => onChange(clockMs + stepMs)} />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    reading: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

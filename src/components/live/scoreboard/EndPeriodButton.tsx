@@ -37,7 +37,7 @@ export function EndPeriodButton(): ReactElement {
         const values = {
             time: formatClock(match.clockMs),
             length: formatClock(plannedMs),
-            count: listEntriesAfter(document, plannedMs).length,
+            count: listEntriesAfter(document, { period: match.currentPeriod, clockMs: plannedMs }).length,
         };
         const sentences = [
             hasPlannedEnd && t('live.endPeriod.offLength', values),

@@ -69,6 +69,16 @@ describe('editEvent', () => {
         expect(() => editFirstEvent(document, { clockMs: parseClock('4:00') })).toThrow('assisterNotOnCourt');
     });
 
+    it('refuses a player who was on the bench', () => {
+        expect(() => editFirstEvent(buildAssistedGoal(), { playerId: getPlayerId(5) })).toThrow('actionOffCourt');
+    });
+
+    it("refuses a red card before one of the player's actions", () => {
+        const { document } = buildMatch().logAction('foul_committed', 7).setClock('1:00').logAction('shot', 7);
+
+        expect(() => editFirstEvent(document, { actionTypeId: 'red_card' })).toThrow('playerSentOff');
+    });
+
     it('refuses a time that has not been played', () => {
         expect(() => editFirstEvent(buildAssistedGoal(), { clockMs: parseClock('10:01') })).toThrow('timeNotPlayed');
     });

@@ -55,7 +55,7 @@ describe('logAction', () => {
     });
 
     it('refuses an action by a bench player', () => {
-        expect(() => buildMatch().logAction('shot', 5)).toThrow('playerNotOnCourt');
+        expect(() => buildMatch().logAction('shot', 5)).toThrow('actionOffCourt');
     });
 
     it('refuses an action at the interval', () => {
@@ -124,6 +124,15 @@ describe('single mode', () => {
         const { document } = buildMatch(createAthlete()).logAction('goal').setClock(time).logAction('assist', 7);
 
         expect(getScoreText(document)).toBe(expectedScore);
+    });
+
+    it('counts a team goal for an athlete whose assist brings them on', () => {
+        const { document } = buildMatch(createAthlete(), { starterNumbers: [] })
+            .logAction('goal')
+            .setClock('0:03')
+            .logAction('assist', 7);
+
+        expect(getPlayerMetric(document, 7, 'plusMinus')).toBe(1);
     });
 
     it('puts the athlete on court with their own action', () => {

@@ -3,7 +3,7 @@ import { buildMatch } from '@test/support/matchBuilder';
 import { getPlayerMetric } from '@test/support/matchQueries';
 
 import { computeMatchStats } from '../../stats/matchStats';
-import { canEndAtPlannedLength, canReturnToInterval, endPeriod, reopenPeriod, returnToInterval } from '../periods';
+import { canEndAtPlannedLength, canReturnToInterval, endPeriod, movePeriodEnd, reopenPeriod, returnToInterval } from '../periods';
 
 describe('setClock', () => {
     it('gives added time to the players on court', () => {
@@ -61,6 +61,24 @@ describe('endPeriod', () => {
         ['20:30', true],
     ])('at %s offers to end at the period length: %s', (time, isOffered) => {
         expect(canEndAtPlannedLength(buildMatch().document.match, parseClock(time))).toBe(isOffered);
+    });
+});
+
+describe('movePeriodEnd', () => {
+    const source = buildMatch()
+        .setClock('25:00')
+        .logAction('goal', 7)
+        .endPeriod('30:00')
+        .startNextPeriod()
+        .setClock('5:00').document;
+    const document = movePeriodEnd(source, { period: 1, clockMs: parseClock('20:00') });
+
+    it('corrects the minutes of an earlier period', () => {
+        expect(getPlayerMetric(document, 7, 'minutes')).toBe(25);
+    });
+
+    it('clamps the later entries of that period', () => {
+        expect(document.events).toMatchObject([{ period: 1, clockMs: 1_200_000 }]);
     });
 });
 

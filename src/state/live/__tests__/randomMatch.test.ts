@@ -7,9 +7,10 @@ import { pauseClock } from '@/domain/match/clock';
 import { addMissedEvent, deleteEntry, editEvent, getEditableEvent, moveLineupChange } from '@/domain/match/corrections';
 import { getButtonId } from '@/domain/match/entryFlow';
 import { createEventDraft, resolveEventDraft } from '@/domain/match/eventDraft';
-import { buildLineupTimeline, getCourtPlayerIds } from '@/domain/match/lineup';
+import { buildLineupTimeline, getCourtPlayerIds, getLineupAt } from '@/domain/match/lineup';
 import { getPlayedMs } from '@/domain/match/matchTime';
-import { endPeriod, isPeriodOpen, reopenPeriod, returnToInterval, startNextPeriod } from '@/domain/match/periods';
+import { addMissedSubstitution } from '@/domain/match/missedSubstitution';
+import { endPeriod, isPeriodOpen, movePeriodEnd, reopenPeriod, returnToInterval, startNextPeriod } from '@/domain/match/periods';
 import { deriveStints, getStintDurationMs } from '@/domain/match/stints';
 import { createAthlete, createTeam, START_TIME_MS } from '@test/support/factories';
 import { launchStore } from '@test/support/fakeServices';
@@ -72,6 +73,16 @@ const PERIOD_COMMANDS = {
         const details = resolveEventDraft(document, { ...draft, ...pickDraftChanges(document, pickItem) });
         return changeEntries(document.match.id, (source, context) => addMissedEvent(source, details, context));
     },
+    addMissedSubstitution(document, pickItem) {
+        const start = pickTime(document, pickItem);
+        const courtIds = getCourtPlayerIds(getLineupAt(buildLineupTimeline(document), { ...start, sequenceNumber: Infinity }));
+        const benchIds = document.appearances.map(({ playerId }) => playerId).filter((playerId) => !courtIds.includes(playerId));
+        const swap = { outgoingPlayerId: pickItem(courtIds) ?? null, incomingPlayerId: pickItem(benchIds) ?? null };
+        const missed = { ...swap, start, end: pickItem([null, pickTime(document, pickItem)]) };
+        return changeEntries(document.match.id, (source, context) => addMissedSubstitution(source, missed, context));
+    },
+    movePeriodEnd: ({ match }) =>
+        match.currentPeriod > 1 && changeEntries(match.id, (source) => movePeriodEnd(source, { period: 1, clockMs: 40_000 })),
     moveSubstitution(document, pickItem) {
         const change = pickItem(document.lineupChanges);
         return (

@@ -2,24 +2,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '@/i18n/formatters';
 import { spacing } from '@/styles/dimensions';
 
 import { ChoiceButton } from './ChoiceGrid';
-import type { EventField } from './useEventFields';
+import type { ChoiceProps } from '../../common/choice';
 import { LiveButton } from '../LiveButton';
 import { PanelHeading } from '../panels/Panel';
 import { useLiveLayout } from '../useLiveLayout';
 
-interface EventFieldRowProps<Value> {
-    field: EventField<Value> | null;
+export interface EditorField<Value> extends ChoiceProps<Value> {
+    /** The choices after this many are behind a More button. Defaults to all. */
+    visibleCount?: number;
+}
+
+interface EditorFieldRowProps<Value> {
+    field: EditorField<Value> | null;
     onShowAll?: () => void;
 }
 
-/** One row of choices, each as wide as its label needs. The More button names the selected choice when it is behind it. */
-export function EventFieldRow<Value>({ field, onShowAll }: EventFieldRowProps<Value>): ReactElement | null {
+/** One row of choices, each as wide as its label needs. The heading names a selected choice that is behind More. */
+export function EditorFieldRow<Value>({ field, onShowAll }: EditorFieldRowProps<Value>): ReactElement | null {
     const { t } = useTranslation();
     const { sizes } = useLiveLayout();
-    if (!field) {
+    if (!field || field.choices.length === 0) {
         return null;
     }
     const { label, choices, value, visibleCount = choices.length, onChange } = field;
@@ -27,7 +33,7 @@ export function EventFieldRow<Value>({ field, onShowAll }: EventFieldRowProps<Va
     const hiddenSelection = hiddenChoices.find((choice) => choice.value === value);
     return (
         <View style={styles.field}>
-            <PanelHeading>{label}</PanelHeading>
+            <PanelHeading>{joinDetails([label, hiddenSelection?.label])}</PanelHeading>
             <View role="radiogroup" aria-label={label} style={[styles.row, { height: sizes.buttonHeight }]}>
                 {choices.slice(0, visibleCount).map((choice) => (
                     <ChoiceButton
@@ -40,7 +46,7 @@ export function EventFieldRow<Value>({ field, onShowAll }: EventFieldRowProps<Va
                 ))}
                 {onShowAll && hiddenChoices.length > 0 && (
                     <LiveButton
-                        label={`${hiddenSelection?.label ?? t('live.more')}…`}
+                        label={`${t('live.more')}…`}
                         isHighlighted={hiddenSelection !== undefined}
                         style={styles.choice}
                         onPress={onShowAll}
