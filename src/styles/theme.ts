@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } from 'react-native-paper';
 
 import { type AppColors, darkColors, lightColors, liveColors } from './colors';
@@ -61,4 +62,9 @@ export const liveTheme = createTheme(MD3DarkTheme, liveColors, 1.1);
 
 export function useAppTheme(): AppTheme {
     return useTheme<AppTheme>();
+}
+
+/** Returns the system's text size, limited by the theme. */
+export function useFontScale(): number {
+    return Math.min(useWindowDimensions().fontScale, useAppTheme().maxFontScale);
 }

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTeam } from '@test/support/factories';
-import { pressButton } from '@test/support/interactions';
+import { pressButton, pressButtons } from '@test/support/interactions';
 import { buildMatch } from '@test/support/matchBuilder';
-import { renderApp } from '@test/support/renderApp';
+import { renderApp, restartApp } from '@test/support/renderApp';
 import { createSeededStorage } from '@test/support/seededStorage';
 
 describe('Home', () => {
@@ -31,6 +31,20 @@ describe('Home', () => {
 
         expect(screen.getByText('Lobos could not be opened')).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: /Falcões/ })).toBeOnTheScreen();
+    });
+
+    it.each(['squad/', 'settings'])('forgets damaged data under %s once the user deletes it', async (keyPart) => {
+        const storage = await createSeededStorage({ squads: [createTeam()] });
+        storage.values.set(
+            [...storage.values.keys()].find((key) => key.includes(keyPart)),
+            '{'
+        );
+        await renderApp({ storage });
+
+        await pressButtons('Delete', 'Delete');
+        await restartApp(storage);
+
+        expect(screen.queryByText(/could not be opened/)).toBeNull();
     });
 
     it('opens a squad on Retry once storage reads again', async () => {

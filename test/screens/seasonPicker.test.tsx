@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { addSeason } from '@/domain/season/seasons';
-import { createAthlete, createContext } from '@test/support/factories';
+import { createAthlete, createContext, createDraft } from '@test/support/factories';
 import {
     confirmDialog,
     doublePressButton,
@@ -144,4 +144,13 @@ describe('editing a season', () => {
         expect(screen.getByText(expected)).toBeOnTheScreen();
         expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
     });
+});
+
+it('moves drafts to a new season', async () => {
+    await renderSquadTab('matches', oneSeasonSquad, [createDraft(oneSeasonSquad, { opponent: 'Os Lobos' })]);
+
+    await pressPickerButton('New season');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Os Lobos' })).toBeOnTheScreen();
 });

@@ -166,7 +166,7 @@ describe('the playing time table', () => {
     it('marks a player who plays little', async () => {
         await renderSquadTab('season', team, matches);
 
-        expect(screen.getByTestId('playing-time-5')).toHaveTextContent('5Enzo40 min · 1 matchLow33%');
+        expect(screen.getByTestId('playing-time-5')).toHaveTextContent('5Enzo40 min · 1 of 3 matchesLow33%');
     });
 
     it('opens the page of a player', async () => {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps, useWindowDimensions } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorRole } from '@/styles/colors';
-import { useAppTheme } from '@/styles/theme';
+import { useAppTheme, useFontScale } from '@/styles/theme';
 import { textStyles, type TextVariant } from '@/styles/typography';
 
 export interface AppTextProps extends Omit<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'> {
@@ -21,7 +21,7 @@ export function AppText({
     ...textProps
 }: AppTextProps): ReactElement {
     const theme = useAppTheme();
-    const scale = Math.min(useWindowDimensions().fontScale, maxFontScale, theme.maxFontScale);
+    const scale = Math.min(useFontScale(), maxFontScale);
     const { fontSize, lineHeight } = { ...textStyles[variant], ...StyleSheet.flatten(style) };
     const scaledSize = { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
     return (

@@ -21,12 +21,7 @@ export function HeaderTabs<Tab extends string>({ label, choices, value, onChange
                         style={[styles.tab, isSelected && styles.selectedTab]}
                         onPress={() => onChange(tab.value)}
                     >
-                        <AppText
-                            variant="subtitle"
-                            tone={isSelected ? 'onHeader' : 'onHeaderMuted'}
-                            numberOfLines={1}
-                            maxFontScale={1.25}
-                        >
+                        <AppText variant="subtitle" tone={isSelected ? 'onHeader' : 'onHeaderMuted'} numberOfLines={1}>
                             {tab.label}
                         </AppText>
                     </Touchable>

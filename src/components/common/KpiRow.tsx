@@ -1,11 +1,14 @@
-import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { StatTotals } from '@/domain/stats/totals';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/styles/dimensions';
+import { useFontScale } from '@/styles/theme';
 
 import { AppText } from './AppText';
+
+const MAX_FOUR_COLUMN_FONT_SCALE = 1.1;
 
 interface KpiTileProps {
     label: string;
@@ -13,13 +16,18 @@ interface KpiTileProps {
     /** Goes on the value. */
     testID?: string;
     isOnHeader?: boolean;
-    style?: StyleProp<ViewStyle>;
 }
 
-export function KpiTile({ label, value, testID, isOnHeader, style }: KpiTileProps): ReactElement {
+export function KpiTile({ label, value, testID, isOnHeader }: KpiTileProps): ReactElement {
     return (
-        <View accessible style={style}>
-            <AppText variant="headline" tone={isOnHeader ? 'onHeader' : 'text'} testID={testID} numberOfLines={1}>
+        <View accessible>
+            <AppText
+                variant="headline"
+                tone={isOnHeader ? 'onHeader' : 'text'}
+                testID={testID}
+                numberOfLines={1}
+                style={styles.value}
+            >
                 {value}
             </AppText>
             <AppText variant="footnote" tone={isOnHeader ? 'onHeaderMuted' : 'muted'}>
@@ -29,13 +37,25 @@ export function KpiTile({ label, value, testID, isOnHeader, style }: KpiTileProp
     );
 }
 
-export function KpiRow({ tiles, isOnHeader }: { tiles: KpiTileProps[]; isOnHeader?: boolean }): ReactElement {
+/** Sets four columns side by side, each as wide as its labels need, or two by two under large text. */
+export function KpiColumns({ children }: { children: ReactNode }): ReactElement {
+    const columnStyle = useFontScale() > MAX_FOUR_COLUMN_FONT_SCALE ? styles.halfColumn : styles.column;
     return (
         <View style={styles.row}>
-            {tiles.map((tile) => (
-                <KpiTile key={tile.label} isOnHeader={isOnHeader} style={styles.tile} {...tile} />
+            {Children.map(children, (child) => (
+                <View style={columnStyle}>{child}</View>
             ))}
         </View>
+    );
+}
+
+export function KpiRow({ tiles, isOnHeader }: { tiles: KpiTileProps[]; isOnHeader?: boolean }): ReactElement {
+    return (
+        <KpiColumns>
+            {tiles.map((tile) => (
+                <KpiTile key={tile.label} isOnHeader={isOnHeader} {...tile} />
+            ))}
+        </KpiColumns>
     );
 }
 
@@ -59,6 +79,8 @@ export function MetricRow({ metricIds, totals, testIDPrefix, isOnHeader }: Metri
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    tile: { flexGrow: 1 },
+    value: { fontSize: 30 },
+    row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2, rowGap: spacing.sm },
+    column: { flexGrow: 1 },
+    halfColumn: { width: '49%' },
 });

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { FAB } from 'react-native-paper';
+import { FAB, ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IconName } from '@/styles/actionAppearance';
@@ -10,6 +10,8 @@ import { useAppTheme } from '@/styles/theme';
 import { UnsavedIndicator } from './UnsavedIndicator';
 
 const FAB_CLEARANCE = 72;
+/** The header does not scroll, so its text grows less. */
+const HEADER_MAX_FONT_SCALE = 1.1;
 
 export interface FloatingAction {
     icon: IconName;
@@ -32,7 +34,9 @@ interface ScreenProps {
 
 /** Owns the safe-area insets, the keyboard, scrolling and the tablet width of every screen but live logging. */
 export function Screen({ header, footer, floatingAction, scrollKey, scrollRef, children }: ScreenProps): ReactElement {
-    const { colors } = useAppTheme();
+    const theme = useAppTheme();
+    const { colors } = theme;
+    const headerTheme = useMemo(() => ({ ...theme, maxFontScale: HEADER_MAX_FONT_SCALE }), [theme]);
     const insets = useSafeAreaInsets();
     const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
     const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom) + (floatingAction ? FAB_CLEARANCE : 0);
@@ -43,7 +47,9 @@ export function Screen({ header, footer, floatingAction, scrollKey, scrollRef, c
             style={[styles.screen, { backgroundColor: colors.background }]}
         >
             <View style={[sideInsets, { paddingTop: insets.top, backgroundColor: colors.header }]}>
-                <View style={contentColumnStyle}>{header}</View>
+                <View style={contentColumnStyle}>
+                    <ThemeProvider theme={headerTheme}>{header}</ThemeProvider>
+                </View>
             </View>
             <UnsavedIndicator />
             <ScrollView

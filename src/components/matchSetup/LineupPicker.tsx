@@ -66,10 +66,7 @@ export function LineupPicker({ squadDocument, selection, onChange }: LineupPicke
 
     return (
         <>
-            <Card
-                title={t('squad.lineup.title')}
-                aside={t('squad.lineup.progress', { picked: starters.length, total: TEAM_SLOT_COUNT })}
-            >
+            <Card title={t('squad.lineup.title')} aside={t('common.partOf', { value: starters.length, total: TEAM_SLOT_COUNT })}>
                 <FormationCourt
                     starters={starters}
                     goalkeeperId={getSelectedGoalkeeperId(selection, players)}

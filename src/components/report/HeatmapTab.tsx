@@ -116,7 +116,7 @@ function CourtThirdsCard({ heatmap, view }: { heatmap: Heatmap; view: HeatmapVie
                         key={third}
                         label={t(`common.court.thirds.${third}`)}
                         fraction={computeRatio(value, total) ?? 0}
-                        value={view === 'all' ? String(value) : t('report.contribution.share', { value, total })}
+                        value={view === 'all' ? String(value) : t('common.partOf', { value, total })}
                     />
                 );
             })}

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/styles/dimensions';
 
-import { KpiTile } from '../common/KpiRow';
+import { KpiColumns, KpiTile } from '../common/KpiRow';
 
 interface MetricGridProps {
-    /** The metric ids of each column, top to bottom. A column is as wide as its labels need, and wraps under large text. */
+    /** The metric ids of each column, top to bottom. */
     columns: readonly (readonly string[])[];
     formatValue: (metricId: string) => string;
     /** Gives each value the test id `${testIDPrefix}-${metricId}`. */
@@ -17,7 +17,7 @@ interface MetricGridProps {
 export function MetricGrid({ columns, formatValue, testIDPrefix }: MetricGridProps): ReactElement {
     const { getShortMetricLabel } = useFormatters();
     return (
-        <View style={styles.grid}>
+        <KpiColumns>
             {columns.map((metricIds) => (
                 <View key={metricIds[0]} style={styles.column}>
                     {metricIds.map((metricId) => (
@@ -30,11 +30,10 @@ export function MetricGrid({ columns, formatValue, testIDPrefix }: MetricGridPro
                     ))}
                 </View>
             ))}
-        </View>
+        </KpiColumns>
     );
 }
 
 const styles = StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    column: { flexGrow: 1, gap: spacing.sm },
+    column: { gap: spacing.sm },
 });

@@ -64,7 +64,7 @@ function TeamShareCard({ report, player }: PlayerReportProps): ReactElement | nu
     const { t, getMetricLabel } = useLocalizer();
     const shares = (player.isGoalkeeper ? GOALKEEPER_SHARES : OUTFIELD_SHARES)
         .map(([metricId, teamMetricId]) => ({
-            label: getMetricLabel(metricId),
+            label: metricId === 'goalInvolvement' ? t('report.contribution.goalShare') : getMetricLabel(metricId),
             value: computeMetric(metricId, player.totals) ?? 0,
             total: computeMetric(teamMetricId, report.totals) ?? 0,
         }))
@@ -72,12 +72,7 @@ function TeamShareCard({ report, player }: PlayerReportProps): ReactElement | nu
     return shares.length === 0 ? null : (
         <Card title={t('report.contribution.shareTitle')}>
             {shares.map(({ label, value, total }) => (
-                <BarRow
-                    key={label}
-                    label={label}
-                    fraction={value / total}
-                    value={t('report.contribution.share', { value, total })}
-                />
+                <BarRow key={label} label={label} fraction={value / total} value={t('common.partOf', { value, total })} />
             ))}
         </Card>
     );

@@ -46,7 +46,6 @@ function TeamName({ name }: { name: string }): ReactElement {
             variant={name.length > MAX_LARGE_NAME_LENGTH ? 'labelSmall' : 'subtitle'}
             tone="onHeader"
             numberOfLines={4}
-            maxFontScale={1.2}
             style={styles.name}
         >
             {name}

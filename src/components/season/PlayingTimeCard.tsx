@@ -32,15 +32,18 @@ export const PlayingTimeCard = memo(function PlayingTimeCard({ squadDocument, ma
     );
 });
 
-function PlayingTimeRow({ player, playedMatchCount, playingTimeMs, share, isLow }: PlayingTime): ReactElement {
+function PlayingTimeRow({ player, playedMatchCount, attendedMatchCount, playingTimeMs, share, isLow }: PlayingTime): ReactElement {
     const { t } = useTranslation();
     const { formatMinutes, formatNumber } = useFormatters();
+    const attendedMatches = t('common.counts.matches', { count: attendedMatchCount });
     return (
         <ListRow
             title={player.name}
             description={joinDetails([
                 formatMinutes(playingTimeMs),
-                t('common.counts.matches', { count: playedMatchCount }),
+                playedMatchCount === attendedMatchCount
+                    ? attendedMatches
+                    : t('common.partOf', { value: playedMatchCount, total: attendedMatches }),
                 player.archived && t('season.archived'),
             ])}
             leading={<PlayerBadge player={player} />}

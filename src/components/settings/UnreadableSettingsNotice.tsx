@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSettingsFailure } from '@/state/settings/settingsSlice';
-import { retryUnreadableDocuments } from '@/state/storage/storageThunks';
+import { replaceUnreadableSettings } from '@/state/settings/settingsThunks';
 
-import { Notice } from '../common/Notice';
+import { UnreadableDocumentNotice } from '../common/UnreadableDocumentNotice';
 
 /** Renders nothing while the stored settings are readable. */
 export function UnreadableSettingsNotice(): ReactElement | null {
@@ -16,10 +16,11 @@ export function UnreadableSettingsNotice(): ReactElement | null {
         return null;
     }
     return (
-        <Notice
+        <UnreadableDocumentNotice
             title={t('squad.home.unreadableSettings')}
             message={t('settings.unreadable', { cause: t(`common.storage.failures.${failure}`) })}
-            actions={[{ label: t('common.retry'), onPress: () => dispatch(retryUnreadableDocuments()) }]}
+            failure={failure}
+            onDelete={() => dispatch(replaceUnreadableSettings())}
         />
     );
 }

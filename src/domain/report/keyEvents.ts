@@ -33,7 +33,7 @@ export function listKeyEvents({ match, events }: MatchDocument, participants: re
     const goalsAndCards = events.filter((event) => isScoringEvent(event) || isCardType(event.actionTypeId));
     return goalsAndCards.map((event, index) => ({
         event,
-        minute: Math.max(1, Math.ceil(getElapsedMatchMs(match, event) / MINUTE_MS)),
+        minute: Math.ceil(getElapsedMatchMs(match, { period: event.period, clockMs: Math.max(1, event.clockMs) }) / MINUTE_MS),
         score: computeScore(goalsAndCards.slice(0, index + 1)),
         player: participants.find(({ id }) => id === event.playerId),
         assister: participants.find(({ id }) => id === event.assistPlayerId),

@@ -11,6 +11,7 @@ const LOW_PLAYING_TIME_FRACTION = 0.5;
 export interface PlayingTime {
     player: Player;
     playedMatchCount: number;
+    attendedMatchCount: number;
     playingTimeMs: number;
     /** playingTimeMs over the length of the matches that the player attended. Null when there are none. */
     share: number | null;
@@ -26,6 +27,7 @@ function computePlayingTime(matches: readonly SeasonMatch[], player: Player): Pl
     return {
         player,
         playedMatchCount: playedTotals.length,
+        attendedMatchCount: attendedStats.length,
         playingTimeMs,
         share: computeRatio(playingTimeMs, availableMs),
         isLow: playingTimeMs < evenSplitMs * LOW_PLAYING_TIME_FRACTION,

@@ -13,6 +13,7 @@ export const common = {
     decrease: 'Decrease: {{label}}',
     increase: 'Increase: {{label}}',
     us: 'Us',
+    partOf: '{{value}} of {{total}}',
     versus: 'vs {{opponent}}',
     minutes: '{{value}} min',
     date: 'Date',
@@ -42,6 +43,8 @@ export const common = {
         message: 'This screen could not be shown. Everything you logged is kept.',
     },
     storage: {
+        deleteDamagedTitle: 'Delete the damaged data?',
+        deleteDamagedMessage: 'Afterwards only a backup can bring it back.',
         notSaved: 'Not saved',
         saveFailed: 'Could not save. Free some space and keep the app open.',
         launchFailedTitle: 'Your data could not be opened',

@@ -67,7 +67,7 @@ export const report = {
         notPlayedMessage: 'Numbers and feedback appear here once {{name}} has been on court.',
         scoreOnCourt: '{{score}} while on court',
         shareTitle: 'Share of the team',
-        share: '{{value}} of {{total}}',
+        goalShare: 'Goals scored or set up',
         actionsTitle: 'Actions',
         noActions: 'No actions were logged for {{name}}.',
     },
@@ -142,7 +142,7 @@ export const report = {
             saves: 'Get set early and make yourself big.',
             losses: 'Look around before the ball reaches you.',
             foulsCommitted: 'Stay on your feet and wait for your moment.',
-            involvement: 'Move into space and call for the ball.',
+            involvement: 'Keep talking to your teammates and asking for the ball.',
         },
     },
 };

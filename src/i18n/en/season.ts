@@ -12,7 +12,8 @@ export const season = {
         editTitle: 'Edit season',
         label: 'Season name',
         labelTaken: 'Another season already has this name',
-        newHint: 'New matches will go to this season. Players and goals carry over, and earlier seasons stay as they are.',
+        newHint:
+            'New matches and drafts will go to this season. Players and goals carry over, and earlier seasons stay as they are.',
         editHint: 'For example 2027 or 2026/27.',
         makeCurrent: 'Make this the current season',
         deleteMessage: 'This season has no matches, so nothing else goes with it.',

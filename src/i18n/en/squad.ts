@@ -93,7 +93,6 @@ export const squad = {
     },
     lineup: {
         title: 'Starting five',
-        progress: '{{picked}} of {{total}}',
         hint: 'Tap players in the list to start them. Tap a starter on the court to put them in goal.',
         useLast: 'Use the last lineup',
         roles: { starter: 'Starter', bench: 'Bench', absent: 'Absent' },

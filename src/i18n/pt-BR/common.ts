@@ -16,6 +16,7 @@ export const common: Translation<typeof source> = {
     decrease: 'Diminuir: {{label}}',
     increase: 'Aumentar: {{label}}',
     us: 'Nós',
+    partOf: '{{value}} de {{total}}',
     versus: 'vs {{opponent}}',
     minutes: '{{value}} min',
     date: 'Data',
@@ -45,6 +46,8 @@ export const common: Translation<typeof source> = {
         message: 'Não foi possível mostrar esta tela. Tudo o que você registrou foi mantido.',
     },
     storage: {
+        deleteDamagedTitle: 'Apagar os dados danificados?',
+        deleteDamagedMessage: 'Depois disso, só um backup pode recuperá-los.',
         notSaved: 'Não salvo',
         saveFailed: 'Não foi possível salvar. Libere espaço e mantenha o app aberto.',
         launchFailedTitle: 'Não foi possível abrir os dados',

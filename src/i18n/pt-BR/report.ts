@@ -71,7 +71,7 @@ export const report: Translation<typeof source> = {
         notPlayedMessage: 'Os números e o feedback aparecem aqui quando {{name}} entra em quadra.',
         scoreOnCourt: '{{score}} em quadra',
         shareTitle: 'Participação na equipe',
-        share: '{{value}} de {{total}}',
+        goalShare: 'Gols em que participou',
         actionsTitle: 'Ações',
         noActions: 'Nenhuma ação registrada para {{name}}.',
     },
@@ -146,7 +146,7 @@ export const report: Translation<typeof source> = {
             saves: 'Posicione-se cedo e feche o ângulo.',
             losses: 'Olhe em volta antes de a bola chegar.',
             foulsCommitted: 'Fique de pé e espere a hora certa.',
-            involvement: 'Procure o espaço livre e peça a bola.',
+            involvement: 'Continue falando com os colegas e pedindo a bola.',
         },
     },
 };

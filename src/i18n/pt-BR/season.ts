@@ -15,7 +15,8 @@ export const season: Translation<typeof source> = {
         editTitle: 'Editar temporada',
         label: 'Nome da temporada',
         labelTaken: 'Outra temporada já tem este nome',
-        newHint: 'As novas partidas irão para esta temporada. Jogadores e metas continuam, e as anteriores ficam como estão.',
+        newHint:
+            'Novas partidas e rascunhos irão para esta temporada. Jogadores e metas continuam, e as anteriores ficam como estão.',
         editHint: 'Por exemplo, 2027 ou 2026/27.',
         makeCurrent: 'Tornar a temporada atual',
         deleteMessage: 'Esta temporada não tem partidas, então nada mais será apagado.',

@@ -90,7 +90,6 @@ export const squad: Translation<typeof source> = {
     },
     lineup: {
         title: 'Titulares',
-        progress: '{{picked}} de {{total}}',
         hint: 'Toque nos jogadores da lista para escalar. Toque em um titular na quadra para colocá-lo no gol.',
         useLast: 'Usar a última escalação',
         roles: { starter: 'Titular', bench: 'Banco', absent: 'Ausente' },

@@ -14,6 +14,7 @@ export const common: TranslationOverlay<typeof source> = {
     },
     crash: { title: 'Algo correu mal', message: 'Não foi possível mostrar este ecrã. Tudo o que registou foi mantido.' },
     storage: {
+        deleteDamagedMessage: 'Depois disso, só uma cópia de segurança os pode recuperar.',
         notSaved: 'Não guardado',
         saveFailed: 'Não foi possível guardar. Liberte espaço e mantenha a aplicação aberta.',
         unreadableMatch: 'Não foi possível abrir o jogo contra {{opponent}}',

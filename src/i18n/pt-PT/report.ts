@@ -27,6 +27,7 @@ export const report: TranslationOverlay<typeof source> = {
     keyEvents: { title: 'Golos e cartões', empty: 'Sem golos nem cartões.' },
     attackTypes: { title: 'Golos por tipo de jogada' },
     contribution: {
+        goalShare: 'Golos em que participou',
         notPlayedMessage: 'Os números e o feedback aparecem aqui quando {{name}} entra em campo.',
         scoreOnCourt: '{{score}} em campo',
         shareTitle: 'Participação na equipa',
@@ -68,7 +69,7 @@ export const report: TranslationOverlay<typeof source> = {
             saves: 'Posiciona-te cedo e fecha o ângulo.',
             losses: 'Olha à volta antes de a bola chegar.',
             foulsCommitted: 'Fica de pé e espera pelo momento certo.',
-            involvement: 'Procura o espaço livre e pede a bola.',
+            involvement: 'Continua a falar com os colegas e a pedir a bola.',
         },
     },
 };

@@ -9,7 +9,8 @@ export const season: TranslationOverlay<typeof source> = {
         editTitle: 'Editar época',
         label: 'Nome da época',
         labelTaken: 'Outra época já tem este nome',
-        newHint: 'Os novos jogos irão para esta época. Os jogadores e os objetivos mantêm-se, e as anteriores ficam como estão.',
+        newHint:
+            'Novos jogos e rascunhos irão para esta época. Os jogadores e os objetivos mantêm-se, e as anteriores ficam como estão.',
         makeCurrent: 'Tornar a época atual',
         deleteMessage: 'Esta época não tem jogos, por isso nada mais será apagado.',
         refusals: {

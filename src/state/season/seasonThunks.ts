@@ -1,8 +1,10 @@
 import type { SquadDocument } from '@/domain/schemas/squad';
 import { addSeason } from '@/domain/season/seasons';
-import { listFinishedMatches } from '@/domain/squad/squadDocument';
+import { getCurrentSeason, listFinishedMatches } from '@/domain/squad/squadDocument';
 
-import { loadMatchDocuments } from '../matches/matchThunks';
+import { selectMatchDocument } from '../matches/matchSelectors';
+import { loadMatchDocuments, saveMatchDocument } from '../matches/matchThunks';
+import { selectSquadDocument } from '../squads/squadSelectors';
 import { currentSeasonSelected } from '../squads/squadsSlice';
 import { updateSquad } from '../squads/squadThunks';
 import type { AppThunk } from '../store';
@@ -12,10 +14,25 @@ export function loadSeason(squadDocument: SquadDocument, seasonId: string): AppT
     return loadMatchDocuments(listFinishedMatches(squadDocument, seasonId));
 }
 
-/** Adds a current season and selects it in the season picker. */
+function moveDraftsToCurrentSeason(squadId: string): AppThunk {
+    return (dispatch, getState) => {
+        const squadDocument = selectSquadDocument(getState(), squadId);
+        squadDocument?.matches.forEach(({ id }) => {
+            const document = selectMatchDocument(getState(), id);
+            if (document?.match.status === 'draft') {
+                dispatch(
+                    saveMatchDocument({ ...document, match: { ...document.match, seasonId: getCurrentSeason(squadDocument).id } })
+                );
+            }
+        });
+    };
+}
+
+/** Adds a current season, moves the squad's drafts to it and selects it in the season picker. */
 export function startSeason(squadId: string, label: string): AppThunk {
     return (dispatch) => {
         dispatch(updateSquad(squadId, (document, context) => addSeason(document, label, context)));
+        dispatch(moveDraftsToCurrentSeason(squadId));
         dispatch(currentSeasonSelected({ squadId }));
     };
 }

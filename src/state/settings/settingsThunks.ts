@@ -4,7 +4,7 @@ import type { CustomActionType, Settings } from '@/domain/schemas/settings';
 import type { HapticPattern } from '@/services/services';
 
 import type { AppThunk } from '../store';
-import { selectCustomActionTypes, selectSettings, selectSettingsFailure, settingsUpdated } from './settingsSlice';
+import { selectCustomActionTypes, selectSettings, selectSettingsFailure, settingsRead, settingsUpdated } from './settingsSlice';
 
 /** While the stored settings are unreadable, changes apply in memory only. */
 export function updateSettings(changes: Partial<Settings>): AppThunk {
@@ -14,6 +14,15 @@ export function updateSettings(changes: Partial<Settings>): AppThunk {
         if (!selectSettingsFailure(getState())) {
             database.saveSettings(settings);
         }
+    };
+}
+
+/** Overwrites unreadable stored settings with those in use. */
+export function replaceUnreadableSettings(): AppThunk {
+    return (dispatch, getState, { database }) => {
+        const settings = selectSettings(getState());
+        dispatch(settingsRead({ document: settings, failure: null }));
+        database.saveSettings(settings);
     };
 }
 

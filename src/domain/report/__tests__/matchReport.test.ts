@@ -41,13 +41,7 @@ describe('five-minute bands', () => {
 
 describe('goals and cards', () => {
     it('carry the minute from kickoff and the running score', () => {
-        const match = buildMatch()
-            .setClock('2:10')
-            .logAction('goal', 7)
-            .endPeriod()
-            .startNextPeriod()
-            .setClock('0:30')
-            .logAction('goal_conceded');
+        const match = buildMatch().setClock('2:10').logAction('goal', 7).endPeriod().startNextPeriod().logAction('goal_conceded');
 
         expect(buildReport(match).keyEvents).toMatchObject([
             { minute: 3, score: { scoreFor: 1, scoreAgainst: 0 } },
