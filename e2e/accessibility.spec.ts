@@ -42,6 +42,7 @@ const SCREENS: [name: string, url: string, data: Partial<AppData>, ...pressedTes
     ['the comparison', `${squadUrl}/compare`, sampleData],
     ['the player page', `${squadUrl}/player/${team.players[2].id}`, sampleData],
     ['Settings', '/settings', sampleData],
+    ['the custom action list', '/settings/actions', {}],
     ['the custom action form', '/settings/actions/new', {}],
 ];
 

@@ -174,3 +174,21 @@ captureScreens(
     },
     LANDSCAPE
 );
+
+captureScreens(
+    'live system bars',
+    async (page, saveScreenshot) => {
+        const hasCutout = page.viewportSize().width > 800;
+        const session = await page.context().newCDPSession(page);
+        await session.send('Emulation.setSafeAreaInsetsOverride', {
+            insets: { bottom: 24, left: hasCutout ? 59 : 0, right: hasCutout ? 59 : 0 },
+        });
+        const { url, data } = createLiveScenario(team, '2:00');
+        await openApp(page, url, data);
+        await pressTestIds(page, 'toggle-clock', 'player-7', 'action-shot');
+        await saveScreenshot('live-system-bars');
+        await pressTestIds(page, 'skip-location', 'outcome-goal', 'skip-assist', 'feed-entry');
+        await saveScreenshot('live-system-bars-editor');
+    },
+    LANDSCAPE
+);

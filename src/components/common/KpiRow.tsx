@@ -80,7 +80,7 @@ export function MetricRow({ metricIds, totals, testIDPrefix, isOnHeader }: Metri
 
 const styles = StyleSheet.create({
     value: { fontSize: 30 },
-    row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2, rowGap: spacing.sm },
-    column: { flexGrow: 1 },
+    row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.sm },
+    column: { minWidth: 44 },
     halfColumn: { width: '49%' },
 });

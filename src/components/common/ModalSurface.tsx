@@ -26,7 +26,10 @@ export function ModalSurface({ maxWidth, sideMargin = 0, contentContainerStyle, 
     return (
         <Modal
             visible
-            contentContainerStyle={[{ width, alignSelf: 'center', backgroundColor: colors.surface }, contentContainerStyle]}
+            contentContainerStyle={[
+                { width, alignSelf: 'center', backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.outline },
+                contentContainerStyle,
+            ]}
             {...modalProps}
         />
     );

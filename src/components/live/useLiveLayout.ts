@@ -8,6 +8,8 @@ export const LIVE_GAP = 6;
 
 /** Three rows of answers. */
 const MIN_PROMPT_HEIGHT = 148;
+/** Four answers side by side. */
+const MIN_PROMPT_ROW_WIDTH = 290;
 
 /** The longest label, "Recuperação", needs 78 points in each of the four columns. */
 const MIN_GRID_WIDTH = 324;
@@ -32,11 +34,13 @@ interface LiveLayout {
     courtWidth: number;
     /** The width of the action grid in landscape, where it shares a row with the strip. */
     gridWidth: number;
+    /** The four answers of a prompt go in one row when system bars leave no height for two. */
+    promptColumnCount: number;
     sizes: typeof PHONE_SIZES;
 }
 
 /** Gives the court all the space that the fixed-size controls leave. */
-function computeLiveLayout(window: { width: number; height: number }, insets: EdgeInsets): LiveLayout {
+export function computeLiveLayout(window: { width: number; height: number }, insets: EdgeInsets): LiveLayout {
     const isPortrait = window.height > window.width;
     const isTablet = Math.min(window.width, window.height) >= TABLET_MIN_SIZE;
     const sizes = isTablet ? TABLET_SIZES : PHONE_SIZES;
@@ -54,7 +58,10 @@ function computeLiveLayout(window: { width: number; height: number }, insets: Ed
     const maxCourtHeight = window.height - padding.top - padding.bottom - reservedHeight;
     const courtWidth = Math.floor(Math.min(width - reservedWidth, maxCourtHeight * COURT_ASPECT_RATIO));
     const gridWidth = Math.max(MIN_GRID_WIDTH, Math.round(width * GRID_WIDTH_RATIO));
-    return { isPortrait, isTablet, padding, width, courtWidth, gridWidth, sizes };
+    const isPromptShort = !isPortrait && maxCourtHeight - sizes.buttonHeight < MIN_PROMPT_HEIGHT;
+    const feedWidth = width - sizes.railWidth - courtWidth - 2 * LIVE_GAP;
+    const promptColumnCount = isPromptShort && feedWidth >= MIN_PROMPT_ROW_WIDTH ? 4 : 2;
+    return { isPortrait, isTablet, padding, width, courtWidth, gridWidth, promptColumnCount, sizes };
 }
 
 export function useLiveLayout(): LiveLayout {

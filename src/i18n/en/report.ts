@@ -67,7 +67,7 @@ export const report = {
         notPlayedMessage: 'Numbers and feedback appear here once {{name}} has been on court.',
         scoreOnCourt: '{{score}} while on court',
         shareTitle: 'Share of the team',
-        goalShare: 'Goals scored or set up',
+        goalShare: 'Goals involved in',
         actionsTitle: 'Actions',
         noActions: 'No actions were logged for {{name}}.',
     },

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { COURT_ASPECT_RATIO } from '@/domain/courtGeometry';
 import type { CourtLocation } from '@/domain/match/location';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectCurrentPeriod, selectIsClockRunning } from '@/state/live/liveSelectors';
@@ -21,7 +22,7 @@ import { useLiveLayout } from '../useLiveLayout';
 
 const MARKER_DURATION_MS = 2000;
 /** Keeps the corner labels inside the touchlines. */
-const LABEL_INSET_RATIO = 0.034;
+const LABEL_INSET_RATIO = 0.042;
 
 export function LiveCourt(): ReactElement {
     const dispatch = useAppDispatch();
@@ -68,22 +69,28 @@ function CourtStatus(): ReactElement {
             style={[
                 StyleSheet.absoluteFill,
                 styles.status,
-                { padding: courtWidth * LABEL_INSET_RATIO },
-                attackDirection === 'right' && styles.reversedStatus,
                 !isRunning && styles.dimmedStatus,
                 isStopped && styles.stoppedStatus,
                 isLocationPrompted && styles.promptedStatus,
             ]}
         >
-            {hasStarted && <AttackDirectionLabel direction={attackDirection} variant="overline" tone="onColor" />}
-            {isStopped && (
-                <View style={styles.stoppedTag}>
-                    <Icon name="pause" size={18} tone="onColor" />
-                    <AppText variant="bodyStrong" tone="onColor">
-                        {t('live.clock.stopped')}
-                    </AppText>
-                </View>
-            )}
+            <View
+                style={[
+                    styles.labels,
+                    attackDirection === 'right' && styles.reversedLabels,
+                    { width: courtWidth, height: courtWidth / COURT_ASPECT_RATIO, padding: courtWidth * LABEL_INSET_RATIO },
+                ]}
+            >
+                {hasStarted && <AttackDirectionLabel direction={attackDirection} variant="overline" tone="onColor" />}
+                {isStopped && (
+                    <View style={styles.stoppedTag}>
+                        <Icon name="pause" size={18} tone="onColor" />
+                        <AppText variant="bodyStrong" tone="onColor">
+                            {t('live.clock.stopped')}
+                        </AppText>
+                    </View>
+                )}
+            </View>
         </View>
     );
 }
@@ -98,15 +105,15 @@ const styles = StyleSheet.create({
     },
     hintArea: { position: 'absolute', top: spacing.sm, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
     status: {
-        flexDirection: 'row',
-        alignItems: 'flex-end',
-        justifyContent: 'space-between',
+        alignItems: 'center',
+        justifyContent: 'center',
         borderWidth: 3,
         borderColor: 'transparent',
         borderRadius: radius.control,
         pointerEvents: 'none',
     },
-    reversedStatus: { flexDirection: 'row-reverse' },
+    labels: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },
+    reversedLabels: { flexDirection: 'row-reverse' },
     dimmedStatus: { backgroundColor: liveColors.backdrop },
     stoppedStatus: { borderColor: liveColors.negative },
     promptedStatus: { borderColor: liveColors.accent, backgroundColor: 'transparent' },

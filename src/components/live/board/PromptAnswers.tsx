@@ -10,12 +10,13 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { selectLineupTimeline } from '@/state/live/liveSelectors';
 import { answerPrompt } from '@/state/live/loggingThunks';
 import { actionColors, liveColors } from '@/styles/colors';
-import { spacing } from '@/styles/dimensions';
+import { MIN_TARGET_SIZE, spacing } from '@/styles/dimensions';
 
 import { CellGrid } from '../CellGrid';
 import { EntrySummary } from '../EntrySummary';
 import { LiveButton } from '../LiveButton';
 import { useLiveMatch, useLiveSelector } from '../LiveMatchContext';
+import { useLiveLayout } from '../useLiveLayout';
 
 const SKIP_TEST_IDS = { location: 'skip-location', outcome: 'skip-outcome', assister: 'skip-assist' };
 
@@ -37,6 +38,7 @@ export function PromptAnswers({ kind, event }: EventProps & { kind: keyof typeof
                     fill={liveColors.raisedControl}
                     testID={SKIP_TEST_IDS[kind]}
                     hasOwnHaptic
+                    style={styles.answer}
                     onPress={() => dispatch(answerPrompt(event.matchId, kind))}
                 />
             </View>
@@ -53,10 +55,11 @@ function LoggedEvent({ event }: EventProps): ReactElement {
 }
 
 function OutcomeAnswers({ event }: EventProps): ReactElement {
+    const { promptColumnCount } = useLiveLayout();
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     return (
-        <CellGrid columnCount={2} role="radiogroup" aria-label={t('live.editor.outcome')} style={styles.answers}>
+        <CellGrid columnCount={promptColumnCount} role="radiogroup" aria-label={t('live.editor.outcome')} style={styles.answers}>
             {SHOT_OUTCOMES.map((outcome) => (
                 <LiveButton
                     key={outcome}
@@ -67,6 +70,7 @@ function OutcomeAnswers({ event }: EventProps): ReactElement {
                     isHighlighted={outcome === event.outcome}
                     testID={`outcome-${outcome}`}
                     hasOwnHaptic
+                    style={styles.answer}
                     onPress={() => dispatch(answerPrompt(event.matchId, 'outcome', { outcome }))}
                 />
             ))}
@@ -78,12 +82,13 @@ function AssisterAnswers({ event }: EventProps): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const { participantsById } = useLiveMatch();
+    const { promptColumnCount } = useLiveLayout();
     const lineup = getLineupAt(useLiveSelector(selectLineupTimeline), event);
     const teammates = getCourtPlayerIds(lineup)
         .filter((playerId) => playerId !== event.playerId)
         .map((playerId) => participantsById[playerId]);
     return (
-        <CellGrid columnCount={2} style={styles.answers}>
+        <CellGrid columnCount={promptColumnCount} style={styles.answers}>
             {teammates.map((teammate) => (
                 <LiveButton
                     key={teammate.id}
@@ -92,6 +97,7 @@ function AssisterAnswers({ event }: EventProps): ReactElement {
                     fill={actionColors.green.fill}
                     testID={`assister-${teammate.number}`}
                     hasOwnHaptic
+                    style={styles.answer}
                     onPress={() => dispatch(answerPrompt(event.matchId, 'assister', { assistPlayerId: teammate.id }))}
                 />
             ))}
@@ -100,7 +106,9 @@ function AssisterAnswers({ event }: EventProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    answers: { flex: 2.1 },
+    answers: { flex: 1 },
+    // On the smallest phone with a gesture bar, answers get shorter rather than push the skip button out of view.
+    answer: { minHeight: 0 },
     loggedEvent: { justifyContent: 'center', paddingHorizontal: spacing.sm },
-    skipRow: { flex: 1 },
+    skipRow: { height: '30%', minHeight: MIN_TARGET_SIZE },
 });
