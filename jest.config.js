@@ -1,5 +1,8 @@
 const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
+// Tests assert formatted dates.
+process.env.TZ = 'UTC';
+
 const ES_MODULE_PACKAGES = ['@reduxjs/toolkit', 'immer', 'react-redux', 'uuid', 'd3-', 'internmap'];
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 

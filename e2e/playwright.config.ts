@@ -12,6 +12,7 @@ export default defineConfig({
         baseURL: `http://localhost:${PREVIEW_PORT}`,
         viewport: { width: 390, height: 844 },
         locale: 'en-GB',
+        timezoneId: 'UTC',
         actionTimeout: 15_000,
         launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
     },
