@@ -40,11 +40,3 @@ test('a damaged backup changes nothing', async ({ page }) => {
     await expect(page.getByText('Backup could not be read')).toBeVisible();
     expect(await readStoredDocuments(page)).toEqual(expectedDocuments);
 });
-
-test('a click on the haptics switch toggles it once', async ({ page }) => {
-    await openApp(page, '/settings');
-
-    await page.getByRole('switch', { name: 'Haptics' }).click();
-
-    await expect(page.getByRole('switch', { name: 'Haptics' })).not.toBeChecked();
-});

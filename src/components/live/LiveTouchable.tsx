@@ -17,10 +17,10 @@ export interface LiveTouchableProps extends Omit<TouchableProps, 'onPress'> {
 /** A rounded Touchable with centred content that answers each press with a haptic. */
 export function LiveTouchable({ hasOwnHaptic, onPress, style, ...touchableProps }: LiveTouchableProps): ReactElement {
     const dispatch = useAppDispatch();
-    const acceptTap = useTapFilter();
+    const filterTap = useTapFilter();
 
     function handlePress({ nativeEvent }: GestureResponderEvent): void {
-        if (!acceptTap(nativeEvent.pageX, nativeEvent.pageY)) {
+        if (!filterTap(nativeEvent.pageX, nativeEvent.pageY)) {
             return;
         }
         if (!hasOwnHaptic) {

@@ -25,14 +25,14 @@ interface TappableCourtProps {
 
 export function TappableCourt({ width, markerLocation, testID, onTap }: TappableCourtProps): ReactElement {
     const { t } = useTranslation();
-    const acceptTap = useTapFilter();
+    const filterTap = useTapFilter();
     const height = width / COURT_ASPECT_RATIO;
     const tapGesture = Gesture.Tap()
         .withTestId(testID)
         .maxDuration(MAX_TAP_DURATION_MS)
         .runOnJS(true)
         .onEnd(({ x, y, absoluteX, absoluteY }, isSuccessful) => {
-            if (isSuccessful && acceptTap(absoluteX, absoluteY)) {
+            if (isSuccessful && filterTap(absoluteX, absoluteY)) {
                 onTap(getLocationInBounds(x / width, y / height));
             }
         });

@@ -22,7 +22,7 @@ export function assertMatchRules(document: MatchDocument): void {
         if (assistPlayerId !== null) {
             assertValidAssister(event, assistPlayerId, document, timeline);
         }
-        if (playerId !== null && sentOffPlayerIds.size > 0 && sentOffPlayerIds.has(playerId) && actionTypeId !== 'assist') {
+        if (playerId !== null && sentOffPlayerIds.has(playerId) && actionTypeId !== 'assist') {
             throw new MatchRuleError('playerSentOff', { playerId, clockMs });
         }
         if (playerId !== null && actionTypeId === 'red_card') {
