@@ -28,7 +28,8 @@ function createScreenProject(platform) {
 module.exports = {
     // The first render of a run transforms the whole app.
     testTimeout: 180_000,
-    workerIdleMemoryLimit: '1500MB',
+    // Each screen test file adds about 350 MB of heap, and a large worker exits too slowly for Jest.
+    workerIdleMemoryLimit: '600MB',
     projects: [
         {
             ...sharedConfig,
