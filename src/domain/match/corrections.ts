@@ -106,11 +106,12 @@ export function editEvent(
     }
     assertTimePlayed(document.match, details);
     const editedEvent = { ...event, ...details, againstUs: details.actionTypeId === 'goal_conceded' };
+    const editedDocument = syncLinkedRedCards(replaceEventWithAssist(document, editedEvent, context), context);
     // A corrected substitution can leave an action off court, and its other details stay editable.
-    if (editedEvent.playerId !== event.playerId || compareEntries(editedEvent, event) !== 0) {
-        assertActionOnCourt(document, editedEvent);
+    if (editedEvent.playerId !== event.playerId || compareEntries(editedEvent, event) !== 0 || isCardType(event.actionTypeId)) {
+        assertActionOnCourt(editedDocument, editedEvent);
     }
-    return commitEntries(syncLinkedRedCards(replaceEventWithAssist(document, editedEvent, context), context));
+    return commitEntries(editedDocument);
 }
 
 export function addMissedEvent(document: MatchDocument, details: EventDetails, context: OperationContext): MatchDocument {

@@ -79,6 +79,18 @@ describe('editEvent', () => {
         expect(() => editFirstEvent(document, { actionTypeId: 'red_card' })).toThrow('playerSentOff');
     });
 
+    it("refuses to turn a bench player's card into an action on court", () => {
+        const { document } = buildMatch().logAction('yellow_card', 5);
+
+        expect(() => editFirstEvent(document, { actionTypeId: 'shot' })).toThrow('actionOffCourt');
+    });
+
+    it('turns a red card into a foul by the player that it sent off', () => {
+        const document = editFirstEvent(buildMatch().logAction('red_card', 7).document, { actionTypeId: 'foul_committed' });
+
+        expect(listActionTypeIds(document)).toEqual(['foul_committed']);
+    });
+
     it('refuses a time that has not been played', () => {
         expect(() => editFirstEvent(buildAssistedGoal(), { clockMs: parseClock('10:01') })).toThrow('timeNotPlayed');
     });
