@@ -2,7 +2,7 @@ import { sort } from 'd3-array';
 
 import { pauseClock } from '@/domain/match/clock';
 import { editEvent, type EventDetails } from '@/domain/match/corrections';
-import { canBeSubstitutedIn, getCurrentLineup, getOutfieldPlayerIds, type Lineup } from '@/domain/match/lineup';
+import { listBenchPlayerIds, getCurrentLineup, getOutfieldPlayerIds, type Lineup } from '@/domain/match/lineup';
 import { orientLocation } from '@/domain/match/location';
 import { logAction } from '@/domain/match/logging';
 import { endPeriod, startNextPeriod } from '@/domain/match/periods';
@@ -11,6 +11,7 @@ import { substitutePlayers, toggleAthleteOnCourt } from '@/domain/match/substitu
 import type { OperationContext } from '@/domain/operationContext';
 import type { AttackType, MatchDocument, MatchEvent, Outcome } from '@/domain/schemas/match';
 import type { Player, Position } from '@/domain/schemas/squad';
+import { hasAppearance } from '@/domain/squad/roster';
 import { MINUTE_MS } from '@/domain/time';
 
 import type { Random } from './random';
@@ -99,9 +100,9 @@ function simulateSubstitution(document: MatchDocument, options: SimulationOption
     if (document.match.mode === 'single') {
         return lineup.sentOffPlayerIds.length > 0 ? document : toggleAthleteOnCourt(document, context);
     }
-    const benchIds = document.appearances
-        .map(({ playerId }) => playerId)
-        .filter((playerId) => canBeSubstitutedIn(lineup, playerId) && getPosition(options, playerId) !== 'goalkeeper');
+    const benchIds = listBenchPlayerIds(lineup, options.players).filter(
+        (id) => getPosition(options, id) !== 'goalkeeper' && hasAppearance(document, id)
+    );
     const outfieldIds = sort(getOutfieldPlayerIds(lineup), () => random.getNumber(0, 1));
     const count = Math.min(random.pickItem([2, 4, 4]), benchIds.length, outfieldIds.length);
     const incomingPlayerIds = sort(benchIds, (id) => benchIds.indexOf(id) + random.getNumber(0, 1.5 * benchIds.length)).slice(

@@ -1,4 +1,4 @@
-import { canBeSubstitutedIn, type Lineup } from '@/domain/match/lineup';
+import { listBenchPlayerIds, type Lineup } from '@/domain/match/lineup';
 import { selectLineup } from '@/state/live/liveSelectors';
 
 import { useLiveMatch, useLiveSelector } from './LiveMatchContext';
@@ -7,5 +7,5 @@ import { useLiveMatch, useLiveSelector } from './LiveMatchContext';
 export function useLineup(): { lineup: Lineup; benchIds: string[] } {
     const { participants } = useLiveMatch();
     const lineup = useLiveSelector(selectLineup);
-    return { lineup, benchIds: participants.map(({ id }) => id).filter((playerId) => canBeSubstitutedIn(lineup, playerId)) };
+    return { lineup, benchIds: listBenchPlayerIds(lineup, participants) };
 }

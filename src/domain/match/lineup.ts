@@ -33,8 +33,9 @@ export function isAthleteOnCourt(lineup: Lineup): boolean {
     return !lineup.slots.includes(null);
 }
 
-export function canBeSubstitutedIn(lineup: Lineup, playerId: string): boolean {
-    return !lineup.slots.includes(playerId) && !lineup.sentOffPlayerIds.includes(playerId);
+/** Returns the ids of players that are neither on court nor sent off, in their order. */
+export function listBenchPlayerIds(lineup: Lineup, players: readonly { id: string }[]): string[] {
+    return players.map(({ id }) => id).filter((id) => !lineup.slots.includes(id) && !lineup.sentOffPlayerIds.includes(id));
 }
 
 function getStartingLineup({ match, appearances }: MatchDocument): Lineup {

@@ -5,7 +5,7 @@ import { SECOND_MS } from '../time';
 import { startClock } from './clock';
 import { commitEntries } from './commit';
 import { createEntryHeader, createEvent, insertEntry, replaceEntry } from './entries';
-import { buildLineupTimeline, getCurrentLineup, getLineupAt } from './lineup';
+import { buildLineupTimeline, getCurrentLineup, getLineupAt, isAthleteOnCourt } from './lineup';
 import { findAssist, replaceEventWithAssist, syncLinkedRedCards } from './linkedEvents';
 import { getCurrentTime, getPeriod } from './matchTime';
 import { isPeriodOpen } from './periods';
@@ -68,7 +68,7 @@ function ensureTeamGoal(document: MatchDocument, context: OperationContext): Log
     if (!goal || goal.assistPlayerId !== null) {
         return insertEvent(document, { actionTypeId: 'goal', playerId: null }, context);
     }
-    const wasOnBench = getLineupAt(buildLineupTimeline(document), goal).slots.includes(null);
+    const wasOnBench = !isAthleteOnCourt(getLineupAt(buildLineupTimeline(document), goal));
     const event = wasOnBench ? { ...goal, ...getCurrentTime(document.match), sequenceNumber: document.nextSequenceNumber } : goal;
     return { document: { ...document, events: replaceEntry(document.events, event) }, event };
 }

@@ -26,6 +26,6 @@ export function saveDraft(
     };
 }
 
-export function updateMatchDetails(matchId: string, details: MatchDetails): AppThunk {
+export function updateMatchDetails(matchId: string, details: Partial<MatchDetails>): AppThunk {
     return updateMatch(matchId, (document) => ({ ...document, match: { ...document.match, ...details } }));
 }

@@ -3,7 +3,8 @@ import { addSeason } from '@/domain/season/seasons';
 import { getCurrentSeason, listFinishedMatches } from '@/domain/squad/squadDocument';
 
 import { selectMatchDocument } from '../matches/matchSelectors';
-import { loadMatchDocuments, saveMatchDocument } from '../matches/matchThunks';
+import { loadMatchDocuments } from '../matches/matchThunks';
+import { updateMatchDetails } from '../matches/setupThunks';
 import { selectSquadDocument } from '../squads/squadSelectors';
 import { currentSeasonSelected } from '../squads/squadsSlice';
 import { updateSquad } from '../squads/squadThunks';
@@ -18,11 +19,8 @@ function moveDraftsToCurrentSeason(squadId: string): AppThunk {
     return (dispatch, getState) => {
         const squadDocument = selectSquadDocument(getState(), squadId);
         squadDocument?.matches.forEach(({ id }) => {
-            const document = selectMatchDocument(getState(), id);
-            if (document?.match.status === 'draft') {
-                dispatch(
-                    saveMatchDocument({ ...document, match: { ...document.match, seasonId: getCurrentSeason(squadDocument).id } })
-                );
+            if (selectMatchDocument(getState(), id)?.match.status === 'draft') {
+                dispatch(updateMatchDetails(id, { seasonId: getCurrentSeason(squadDocument).id }));
             }
         });
     };

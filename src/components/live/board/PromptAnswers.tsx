@@ -38,7 +38,6 @@ export function PromptAnswers({ kind, event }: EventProps & { kind: keyof typeof
                     fill={liveColors.raisedControl}
                     testID={SKIP_TEST_IDS[kind]}
                     hasOwnHaptic
-                    style={styles.answer}
                     onPress={() => dispatch(answerPrompt(event.matchId, kind))}
                 />
             </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { MatchTime } from '@/domain/match/entries';
-import { canBeSubstitutedIn, getCourtPlayerIds, getLineupAt } from '@/domain/match/lineup';
+import { listBenchPlayerIds, getCourtPlayerIds, getLineupAt } from '@/domain/match/lineup';
 import { addMissedSubstitution, type MissedSubstitution } from '@/domain/match/missedSubstitution';
 import { formatParticipant } from '@/domain/match/participants';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -53,7 +53,7 @@ export function MissedSubstitutionPanel({ time }: { time: MatchTime }): ReactEle
         };
     }
 
-    const benchIds = participants.map(({ id }) => id).filter((playerId) => canBeSubstitutedIn(lineup, playerId));
+    const benchIds = listBenchPlayerIds(lineup, participants);
     const outgoingField = createPlayerField('outgoingPlayerId', getCourtPlayerIds(lineup));
     const incomingField = createPlayerField('incomingPlayerId', benchIds);
 
@@ -93,20 +93,20 @@ export function MissedSubstitutionPanel({ time }: { time: MatchTime }): ReactEle
                     <View style={styles.timeField}>
                         <PanelHeading>{t('live.missedSubstitution.end')}</PanelHeading>
                         <View style={styles.row}>
-                            {draft.end && (
-                                <TimeField
-                                    time={draft.end}
-                                    onChange={(end) => updateDraft({ end })}
-                                    onExpand={() => setExpandedField('end')}
-                                />
-                            )}
                             {draft.end ? (
-                                <LiveButton
-                                    layout="icon"
-                                    icon="close"
-                                    label={t('live.missedSubstitution.removeEnd')}
-                                    onPress={() => updateDraft({ end: null })}
-                                />
+                                <>
+                                    <TimeField
+                                        time={draft.end}
+                                        onChange={(end) => updateDraft({ end })}
+                                        onExpand={() => setExpandedField('end')}
+                                    />
+                                    <LiveButton
+                                        layout="icon"
+                                        icon="close"
+                                        label={t('live.missedSubstitution.removeEnd')}
+                                        onPress={() => updateDraft({ end: null })}
+                                    />
+                                </>
                             ) : (
                                 <LiveButton
                                     label={t('live.missedSubstitution.addEnd')}
